@@ -1,0 +1,73 @@
+// The three tabs.
+
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/Icon';
+import type { TabParamList } from '../constants/routes';
+import { useColors } from '../hooks/useColors';
+import { CollectionsScreen } from '../views/collections/CollectionsScreen';
+import { useDraftResumption } from '../views/itemEditor/useDraftResumption';
+import { RemindersScreen } from '../views/reminders/RemindersScreen';
+import { SettingsScreen } from '../views/settings/SettingsScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+const TAB_BAR_HEIGHT = 58;
+
+export function TabNavigator(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  useDraftResumption();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarLabelStyle: {
+          fontFamily: 'Inter-SemiBold',
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 15,
+        },
+      }}
+    >
+      <Tab.Screen
+        name="Collections"
+        component={CollectionsScreen}
+        options={getTabOptions('Collections', 'albums')}
+      />
+      <Tab.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={getTabOptions('Reminders', 'notifications')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions('Settings', 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+function getTabOptions(
+  label: string,
+  icon: 'albums' | 'notifications' | 'settings',
+): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? 'accent' : 'textSecondary'}
+      />
+    ),
+  };
+}

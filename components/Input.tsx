@@ -1,0 +1,39 @@
+// A bare text input in the app's font and colors.
+
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { type ComponentType, createContext, type ReactElement, type Ref, use } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useColors } from '../hooks/useColors';
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** True inside a sheet, which rises with the keyboard only for the sheet library's own input. */
+export const IsInSheetContext = createContext(false);
+
+export function Input({ style, ...props }: InputProps): ReactElement {
+  const colors = useColors();
+  const NativeInput = (
+    use(IsInSheetContext) ? BottomSheetTextInput : TextInput
+  ) as ComponentType<InputProps>;
+
+  return (
+    <NativeInput
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accent}
+      style={[
+        {
+          minWidth: 0,
+          padding: 0,
+          fontFamily: 'Inter-Regular',
+          fontSize: 16,
+          color: colors.text,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+// Runs the app in the browser preview, in the state that the URL parameters select.
+
+import type { ComponentType, ReactElement } from 'react';
+import { TextInput } from 'react-native';
+
+import { App } from '../../app/App';
+import { loadDataset } from '../data/loadDataset';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { DialogHost } from '../fakes/DialogHost';
+import { addBrowserServices } from './addBrowserServices';
+import { clearPersistedState, restorePersistedState, startPersistence } from './persistence';
+import { applyFailureOptions, readPreviewOptions } from './previewOptions';
+
+declare global {
+  interface Window {
+    /** The preview's fakes, for browser tests and the console. */
+    vitrineFakes: FakeServices;
+  }
+}
+
+// The sheet library calls this method, which react-native-web has only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+export async function createRoot(): Promise<ComponentType> {
+  const options = readPreviewOptions();
+  const fakes = createFakeServices({ billing: options.billing });
+  const services = addBrowserServices(fakes);
+  window.vitrineFakes = fakes;
+
+  await (options.dataset ? clearPersistedState() : restorePersistedState(fakes));
+  // Writing 10,000 items to IndexedDB would take longer than generating them again.
+  if (options.dataset !== 'large') startPersistence(fakes);
+  if (options.dataset) await loadDataset(services, options.dataset);
+  applyFailureOptions(fakes, options);
+
+  return function BrowserRoot(): ReactElement {
+    return (
+      <DialogHost dialogs={fakes.dialogs}>
+        <App services={services} />
+      </DialogHost>
+    );
+  };
+}

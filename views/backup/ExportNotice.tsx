@@ -1,0 +1,3 @@
+export function ExportNotice(): null {
+  return null;
+}
