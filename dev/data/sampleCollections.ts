@@ -1,0 +1,180 @@
+// The sample collections, in display order. The makers are fictional.
+
+import { PICTURES } from './samplePictures';
+import type { SampleCollection } from './sampleTypes';
+import { WATCHES } from './sampleWatches';
+
+const ART_AND_OBJECTS: SampleCollection = {
+  name: 'Art and objects',
+  policyNumber: 'VP-204-7731',
+  items: [
+    {
+      title: 'Harbor at dusk',
+      category: 'art',
+      maker: 'French school',
+      description: 'Oil on canvas, about 1905, 54 × 65 cm, in a gilt frame.',
+      conditionGrade: 'very_good',
+      acquiredOn: '2014-06-19',
+      acquiredFrom: 'Gallery, Paris',
+      acquisitionPriceCents: 650_000,
+      currency: 'EUR',
+      pictures: { item: [PICTURES.harborPainting] },
+      events: [
+        {
+          type: 'other',
+          title: 'Earlier owner',
+          date: '1962',
+          counterparty: 'Private collection',
+          location: 'Lyon',
+          notes: 'Named on a label on the stretcher.',
+        },
+        {
+          type: 'serviced',
+          date: '2017-02',
+          counterparty: 'Conservation studio',
+          notes: 'Surface cleaned and varnished.',
+        },
+      ],
+      values: [{ date: '2025-04-03', amountCents: 850_000, source: 'insurance_schedule' }],
+    },
+    {
+      title: 'Mountain and pines',
+      category: 'art',
+      maker: 'Studio Kyōto',
+      description: 'Color woodblock print, about 1930, framed behind museum glass.',
+      conditionGrade: 'excellent',
+      acquiredOn: '2020-10-05',
+      acquiredFrom: 'Print fair, New York',
+      acquisitionPriceCents: 240_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.woodblockPrint] },
+      values: [{ date: '2026-01-15', amountCents: 320_000, source: 'owner_estimate' }],
+    },
+    {
+      title: 'Archtop guitar',
+      category: 'instrument',
+      maker: 'Lakeshore Guitars',
+      model: 'Sunburst 17',
+      serialNumber: 'A-28841',
+      conditionGrade: 'very_good',
+      acquiredOn: '2012-08',
+      acquiredFrom: 'Guitar shop, Nashville',
+      acquisitionPriceCents: 690_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.guitar] },
+      values: [{ date: '2025-06-11', amountCents: 1_150_000, source: 'market_reference' }],
+    },
+    {
+      title: 'Court high-top, 1985',
+      category: 'sneaker',
+      model: 'First release',
+      conditionGrade: 'mint',
+      acquiredOn: '2022-12-03',
+      acquiredFrom: 'Consignment shop, Portland',
+      acquisitionPriceCents: 185_000,
+      currency: 'USD',
+      customFields: [{ label: 'Size', value: 'US 10', showInReports: true }],
+      pictures: { item: [PICTURES.sneaker] },
+    },
+  ],
+};
+
+const JEWELRY: SampleCollection = {
+  name: 'Jewelry',
+  policyNumber: null,
+  items: [
+    {
+      title: 'Sapphire halo ring',
+      category: 'jewelry',
+      description: 'Oval sapphire of 3.1 carats in a halo of diamonds, set in platinum.',
+      conditionGrade: 'excellent',
+      acquiredOn: '2015-02-12',
+      acquiredFrom: 'Jeweler, Boston',
+      acquisitionPriceCents: 980_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.sapphireRing] },
+      events: [
+        {
+          type: 'appraised',
+          date: '2023-03-21',
+          counterparty: 'Gem laboratory',
+          location: 'New York',
+          appraisedCents: 1_460_000,
+        },
+      ],
+    },
+    {
+      title: 'Pearl necklace',
+      category: 'jewelry',
+      description: 'Graduated cultured pearls with a gold clasp.',
+      conditionGrade: 'very_good',
+      acquiredOn: '1998',
+      acquiredFrom: 'Family gift',
+      currency: 'USD',
+      pictures: { item: [PICTURES.pearls] },
+      values: [{ date: '2024-12', amountCents: 380_000, source: 'insurance_schedule' }],
+    },
+    {
+      title: 'Emerald pendant',
+      category: 'jewelry',
+      description: 'Step-cut emerald in yellow gold, about 1925.',
+      conditionGrade: 'excellent',
+      acquiredOn: '2023-05-27',
+      acquiredFrom: 'Antiques arcade, London',
+      acquisitionPriceCents: 540_000,
+      currency: 'GBP',
+      pictures: { item: [PICTURES.emeraldPendant] },
+    },
+  ],
+};
+
+const COINS_AND_CARDS: SampleCollection = {
+  name: 'Coins and cards',
+  policyNumber: null,
+  items: [
+    {
+      title: 'Gold ducat, 1908',
+      category: 'coin',
+      serialNumber: '4417-0092',
+      conditionGrade: 'mint',
+      acquiredOn: '2017-08-02',
+      acquiredFrom: 'Coin fair, Denver',
+      acquisitionPriceCents: 195_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.goldCoin] },
+      values: [{ date: '2026-08-14', amountCents: 345_000, source: 'market_reference' }],
+    },
+    {
+      title: 'Silver trade crown',
+      category: 'coin',
+      conditionGrade: 'very_good',
+      conditionNotes: 'Old cabinet toning at the rim.',
+      acquiredOn: '2020-01-18',
+      acquiredFrom: 'Online auction',
+      acquisitionPriceCents: 64_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.silverCoin] },
+    },
+    {
+      title: 'Harbor League card',
+      category: 'card',
+      model: '1911 series, no. 42',
+      serialNumber: '60418827',
+      conditionGrade: 'excellent',
+      acquiredOn: '2021-04-10',
+      acquiredFrom: 'Card show, Cleveland',
+      acquisitionPriceCents: 126_000,
+      currency: 'USD',
+      customFields: [{ label: 'Grade', value: '8, near mint', showInReports: true }],
+      pictures: { item: [PICTURES.gradedCard] },
+    },
+    {
+      title: 'Roman denarius',
+      category: 'coin',
+      description: 'Found in the family coin cabinet. Not identified yet.',
+      currency: 'USD',
+    },
+  ],
+};
+
+export const SAMPLE_COLLECTIONS = [WATCHES, ART_AND_OBJECTS, JEWELRY, COINS_AND_CARDS];

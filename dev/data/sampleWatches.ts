@@ -1,0 +1,140 @@
+// The sample collection "Watches". Its first item fills every field.
+
+import { PICTURES } from './samplePictures';
+import type { SampleCollection, SampleItem } from './sampleTypes';
+
+const FIELD_CHRONOGRAPH: SampleItem = {
+  title: 'Field chronograph',
+  category: 'watch',
+  maker: 'Atelier Nord',
+  model: 'Type 38',
+  serialNumber: 'AN-2648-117',
+  description: 'Hand-wound steel chronograph from 1964, with its original dial and a calf strap.',
+  conditionGrade: 'excellent',
+  conditionNotes: 'Hairline scratches on the lower right lug. The case has never been polished.',
+  acquiredOn: '2019-03-14',
+  acquiredFrom: 'Estate auction, Boston',
+  acquisitionPriceCents: 1_240_000,
+  currency: 'USD',
+  customFields: [
+    { label: 'Case', value: '38 mm, steel', showInReports: true },
+    { label: 'Box and papers', value: 'Both', showInReports: true },
+    { label: 'Kept in', value: 'Home safe, top tray', showInReports: false },
+  ],
+  pictures: {
+    item: [PICTURES.chronograph, PICTURES.chronographDial, PICTURES.chronographBack],
+    receipt: [PICTURES.receipt],
+    condition: [PICTURES.chronographCondition],
+  },
+  events: [
+    {
+      type: 'serviced',
+      date: '2021-06-08',
+      counterparty: 'Watch workshop, Providence',
+      notes: 'Movement cleaned and oiled, mainspring replaced. Dial and hands left untouched.',
+      documents: [PICTURES.serviceRecord],
+    },
+    {
+      type: 'exhibited',
+      date: '2023-10',
+      counterparty: 'Horological society',
+      location: 'New York',
+      notes: 'Lent to the exhibition "Timing the Sixties".',
+    },
+    {
+      type: 'appraised',
+      date: '2026-05-12',
+      counterparty: 'Independent appraiser',
+      location: 'Boston',
+      documents: [PICTURES.appraisal],
+      appraisedCents: 2_150_000,
+    },
+  ],
+  values: [
+    { date: '2021-09-01', amountCents: 1_500_000, source: 'insurance_schedule' },
+    {
+      date: '2024-02-10',
+      amountCents: 1_820_000,
+      source: 'market_reference',
+      note: 'A similar example at a spring sale.',
+    },
+  ],
+};
+
+export const WATCHES: SampleCollection = {
+  name: 'Watches',
+  policyNumber: 'VP-204-7731',
+  items: [
+    FIELD_CHRONOGRAPH,
+    {
+      title: 'Blue diver',
+      category: 'watch',
+      maker: 'Harbor Works',
+      model: 'Deepwater 300',
+      serialNumber: 'HW-903412',
+      conditionGrade: 'very_good',
+      acquiredOn: '2021-07-22',
+      acquiredFrom: 'Dealer, San Diego',
+      acquisitionPriceCents: 780_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.diver] },
+      values: [{ date: '2026-03-02', amountCents: 940_000, source: 'insurance_schedule' }],
+    },
+    {
+      title: 'Gold dress watch',
+      category: 'watch',
+      maker: 'Maison Lacustre',
+      model: 'Ultra-plate',
+      serialNumber: '771 204',
+      conditionGrade: 'excellent',
+      acquiredOn: '2016-11',
+      acquiredFrom: 'Dealer, Chicago',
+      acquisitionPriceCents: 860_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.dressWatch] },
+      values: [{ date: '2025-11-20', amountCents: 1_090_000, source: 'owner_estimate' }],
+    },
+    {
+      title: 'Pocket watch, 1890',
+      category: 'watch',
+      serialNumber: '48113',
+      description: 'Open-face watch in 18 carat gold, with an enamel dial and its chain.',
+      conditionGrade: 'good',
+      acquiredOn: '2008',
+      acquiredFrom: 'Inherited',
+      currency: 'EUR',
+      pictures: { item: [PICTURES.pocketWatch] },
+      events: [
+        {
+          type: 'appraised',
+          date: '2024-09-17',
+          counterparty: 'Auction house',
+          location: 'Vienna',
+          appraisedCents: 420_000,
+        },
+      ],
+    },
+    {
+      title: 'Pilot watch',
+      category: 'watch',
+      maker: 'Atelier Nord',
+      model: 'Navigator',
+      serialNumber: 'AN-5190-032',
+      conditionGrade: 'very_good',
+      acquiredOn: '2018-04-09',
+      acquiredFrom: 'Watch fair, Miami',
+      acquisitionPriceCents: 310_000,
+      currency: 'USD',
+      pictures: { item: [PICTURES.pilotWatch] },
+      events: [
+        {
+          type: 'sold',
+          date: '2025-08-30',
+          counterparty: 'Private collector',
+          amountCents: 385_000,
+          currency: 'USD',
+        },
+      ],
+    },
+  ],
+};
