@@ -1,12 +1,123 @@
-import type { ReactElement } from 'react';
+// Shows photos, receipts or documents whole, with swipe, zoom, rotation and saving.
 
-import { TabHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { type ReactElement, useRef, useState } from 'react';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { View, XStack } from 'tamagui';
 
-export function PhotoViewerScreen(): ReactElement {
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { CloseButton, Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { BottomBar, Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useRecords } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { FittedPhoto } from './FittedPhoto';
+import { getPhotoLabel } from './photoLabel';
+import { useGallerySave } from './useGallerySave';
+
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { photoIds, initialIndex } = route.params;
+  const { files, system } = useServices();
+  const records = useRecords();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [requestedIndex, setRequestedIndex] = useState(initialIndex);
+  const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
+  const [rotationByPhotoId, setRotationByPhotoId] = useState<Record<string, number>>({});
+  const { savePhoto, isSaving, isPermissionDenied } = useGallerySave();
+
+  const photos = photoIds.flatMap((id) => records.photos.getById(id) ?? []);
+  const index = Math.min(requestedIndex, photos.length - 1);
+  const photo = photos[index];
+  const label = photo && getPhotoLabel(photo, index, photos.length);
+  useAnnouncement(label);
+  if (!photo) return <MissingRecordScreen noun="photo" />;
+  const hasFile = files.hasFile(photo.filePath);
+
+  function rotatePhoto(photoId: string): void {
+    galleryRef.current?.reset(false);
+    const rotationDegrees = ((rotationByPhotoId[photoId] ?? 0) + 90) % 360;
+    setRotationByPhotoId({ ...rotationByPhotoId, [photoId]: rotationDegrees });
+  }
+
   return (
     <Screen>
-      <TabHeader title="PhotoViewer" />
+      <Header
+        title={label}
+        subtitle={records.items.getById(photo.itemId)?.title}
+        leading={<CloseButton />}
+      />
+      <View
+        flex={1}
+        accessible
+        role="img"
+        aria-label={hasFile ? label : `${label}, file missing`}
+        onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
+      >
+        <Gallery
+          ref={galleryRef}
+          data={photos}
+          keyExtractor={({ id }) => id}
+          initialIndex={initialIndex}
+          onIndexChange={setRequestedIndex}
+          // Each mounted photo is decoded at full resolution.
+          windowSize={3}
+          gap={16}
+          tapOnEdgeToItem={false}
+          renderItem={(pagePhoto) => (
+            <FittedPhoto
+              photo={pagePhoto}
+              rotationDegrees={rotationByPhotoId[pagePhoto.id] ?? 0}
+              viewportSize={viewportSize}
+            />
+          )}
+        />
+      </View>
+      <BottomBar>
+        {isPermissionDenied && (
+          <Banner
+            title="Gallery access is off – open Settings"
+            message="Allow Vitrine to add photos, then save again."
+            icon="images-outline"
+            onPress={system.openSettings}
+          />
+        )}
+        <XStack gap={8} alignItems="center" justifyContent="center">
+          {photos.length > 1 && (
+            <IconButton
+              icon="chevron-back"
+              label="Previous"
+              isDisabled={index === 0}
+              onPress={() => galleryRef.current?.setIndex(index - 1)}
+            />
+          )}
+          <XStack flex={1} columnGap={8} justifyContent="center" flexWrap="wrap">
+            <IconButton
+              icon="refresh"
+              label="Rotate"
+              isDisabled={!hasFile}
+              onPress={() => rotatePhoto(photo.id)}
+            />
+            <Button
+              label="Save to gallery"
+              isCompact
+              isBusy={isSaving}
+              isDisabled={!hasFile}
+              onPress={() => savePhoto(photo.filePath)}
+            />
+          </XStack>
+          {photos.length > 1 && (
+            <IconButton
+              icon="chevron-forward"
+              label="Next"
+              isDisabled={index === photos.length - 1}
+              onPress={() => galleryRef.current?.setIndex(index + 1)}
+            />
+          )}
+        </XStack>
+      </BottomBar>
     </Screen>
   );
 }

@@ -1,0 +1,81 @@
+// The actions under Item Detail's More button.
+
+import type { ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { EVENT_APPEARANCES } from '../../components/appearance';
+import { Badge } from '../../components/Badge';
+import { MenuSheet } from '../../components/MenuSheet';
+import type { SheetVisibility } from '../../components/Sheet';
+import type { Item } from '../../core/records/types';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsPlusActive, usePlanGuard } from '../../hooks/usePlus';
+
+interface ItemMenuProps extends SheetVisibility {
+  item: Item;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProps): ReactElement {
+  const navigation = useAppNavigation();
+  const guardByPlan = usePlanGuard();
+  const isPlusActive = useIsPlusActive();
+  const { id: itemId, collectionId, status } = item;
+
+  return (
+    <MenuSheet
+      {...visibility}
+      title={item.title}
+      actions={[
+        { title: 'Edit item', icon: 'create-outline', onPress: onEdit },
+        {
+          title: 'Provenance PDF',
+          icon: 'document-text-outline',
+          trailing: isPlusActive ? null : <PlusBadge />,
+          onPress: () =>
+            guardByPlan('provenancePdf', () =>
+              navigation.navigate('ReportPreview', { kind: 'provenance', itemId }),
+            ),
+        },
+        status === 'owned' && {
+          title: 'Mark sold',
+          icon: EVENT_APPEARANCES.sold.icon,
+          onPress: () => navigation.navigate('EventEditor', { itemId, type: 'sold' }),
+        },
+        {
+          title: 'Duplicate',
+          icon: 'copy-outline',
+          onPress: () =>
+            guardByPlan('itemLimit', () =>
+              navigation.navigate('ItemEditor', { collectionId, duplicateOfItemId: itemId }),
+            ),
+        },
+        {
+          title: 'Add reminder',
+          icon: 'notifications-outline',
+          onPress: () => navigation.navigate('ReminderEditor', { itemId }),
+        },
+        status === 'owned' && {
+          title: 'Mark lost or stolen',
+          icon: EVENT_APPEARANCES.lost.icon,
+          onPress: () => navigation.navigate('LossReport', { itemIds: [itemId] }),
+        },
+        status === 'lost' && {
+          title: 'Mark recovered',
+          icon: EVENT_APPEARANCES.recovered.icon,
+          onPress: () => navigation.navigate('EventEditor', { itemId, type: 'recovered' }),
+        },
+        { title: 'Delete item', icon: 'trash-outline', isDestructive: true, onPress: onDelete },
+      ]}
+    />
+  );
+}
+
+function PlusBadge(): ReactElement {
+  return (
+    <View aria-hidden>
+      <Badge label="Plus" tint="accent" />
+    </View>
+  );
+}
