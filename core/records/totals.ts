@@ -1,5 +1,6 @@
 // Sums declared values by currency. Currencies are never added together or converted.
 
+import type { ItemStatus } from '../../constants/enums';
 import type { Money } from '../../utils/formatter';
 import { compareOrdinally } from '../../utils/text';
 import type { Records } from '../storage/records';
@@ -16,37 +17,59 @@ export interface Totals {
   noValueCount: number;
 }
 
-// An item's array of entries is replaced whenever one changes, so it is a sound cache key.
-const currentValueByEntries = new WeakMap<readonly ValueEntry[], ValueEntry | undefined>();
+/** Running counts and sums, from which an item can be subtracted again. */
+export interface Tally {
+  countByStatus: Record<ItemStatus, number>;
+  /** `itemCount` distinguishes a sum of zero from a currency that no item uses any more. */
+  sumByCurrency: Map<string, Money & { itemCount: number }>;
+}
 
 /** Returns the item's current declared value. */
 export function getItemValue(records: Records, itemId: string): ValueEntry | undefined {
-  const entries = records.values.getByParent(itemId);
-  const cachedValue = currentValueByEntries.get(entries);
-  if (cachedValue) return cachedValue;
-  const currentValue = getCurrentValue(entries);
-  currentValueByEntries.set(entries, currentValue);
-  return currentValue;
+  return getCurrentValue(records.values.getByParent(itemId));
 }
 
 /** Totals the current declared values of the owned items among `items`. */
 export function getTotals(records: Records, items: readonly Item[]): Totals {
-  const currentValues: ValueEntry[] = [];
-  let ownedCount = 0;
-  let soldCount = 0;
-  for (const item of items) {
-    if (item.status === 'sold') soldCount += 1;
-    if (item.status !== 'owned') continue;
-    ownedCount += 1;
-    const currentValue = getItemValue(records, item.id);
-    if (currentValue) currentValues.push(currentValue);
+  const tally = createTally();
+  for (const item of items) addToTally(tally, item.status, getItemValue(records, item.id), 1);
+  return convertToTotals([tally], records.settings.defaultCurrency);
+}
+
+export function createTally(): Tally {
+  return { countByStatus: { owned: 0, sold: 0, lost: 0 }, sumByCurrency: new Map() };
+}
+
+/** Counts one item, or subtracts it if `sign` is -1. Only an owned item's value is summed. */
+export function addToTally(
+  tally: Tally,
+  status: ItemStatus,
+  value: Money | undefined,
+  sign: 1 | -1,
+): void {
+  tally.countByStatus[status] += sign;
+  if (status !== 'owned' || !value) return;
+  let sum = tally.sumByCurrency.get(value.currency);
+  if (!sum) {
+    sum = { currency: value.currency, amountCents: 0, itemCount: 0 };
+    tally.sumByCurrency.set(value.currency, sum);
   }
+  sum.amountCents += sign * value.amountCents;
+  sum.itemCount += sign;
+  if (sum.itemCount === 0) tally.sumByCurrency.delete(value.currency);
+}
+
+export function convertToTotals(tallies: readonly Tally[], defaultCurrency: string): Totals {
+  const countItems = (status: ItemStatus): number =>
+    tallies.reduce((count, tally) => count + tally.countByStatus[status], 0);
+  const sums = tallies.flatMap((tally) => [...tally.sumByCurrency.values()]);
+  const valuedCount = sums.reduce((count, sum) => count + sum.itemCount, 0);
   return {
-    amounts: sumByCurrency(currentValues, records.settings.defaultCurrency),
-    ownedCount,
-    soldCount,
-    lostCount: items.length - ownedCount - soldCount,
-    noValueCount: ownedCount - currentValues.length,
+    amounts: sumByCurrency(sums, defaultCurrency),
+    ownedCount: countItems('owned'),
+    soldCount: countItems('sold'),
+    lostCount: countItems('lost'),
+    noValueCount: countItems('owned') - valuedCount,
   };
 }
 
