@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   setupFiles: ['<rootDir>/dev/testing/mockNativeLibraries.ts'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTests.ts'],
+  // The d3 packages ship only .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
