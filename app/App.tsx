@@ -1,29 +1,29 @@
 // The root component. An entry point hands it the services.
 
-import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import { SheetHost } from '../components/SheetHost';
 import { ToastProvider } from '../components/ToastProvider';
 import type { Services } from '../services';
+import { AppNavigation } from './AppNavigation';
 import { BaseProviders } from './BaseProviders';
-import { RootNavigator } from './RootNavigator';
+import { LockProvider } from './LockProvider';
+import { NotificationScheduler } from './NotificationScheduler';
 import { StoreProvider } from './StoreProvider';
-import { useNavigationTheme } from './useNavigationTheme';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const theme = useNavigationTheme();
+  // iOS can reset the exclusion during file operations, so it is set at every launch.
+  useEffect(() => services.privacy.excludeFromBackup(), [services]);
+
   return (
     <BaseProviders services={services}>
-      <ToastProvider>
-        <StoreProvider>
-          <NavigationContainer theme={theme}>
-            <SheetHost>
-              <RootNavigator />
-            </SheetHost>
-          </NavigationContainer>
-        </StoreProvider>
-      </ToastProvider>
+      <LockProvider>
+        <ToastProvider>
+          <StoreProvider>
+            <NotificationScheduler />
+            <AppNavigation />
+          </StoreProvider>
+        </ToastProvider>
+      </LockProvider>
     </BaseProviders>
   );
 }

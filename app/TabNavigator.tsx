@@ -13,6 +13,7 @@ import { useColors } from '../hooks/useColors';
 import { CollectionsScreen } from '../views/collections/CollectionsScreen';
 import { useDraftResumption } from '../views/itemEditor/useDraftResumption';
 import { RemindersScreen } from '../views/reminders/RemindersScreen';
+import { useNotificationTaps } from '../views/reminders/useNotificationTaps';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useDraftResumption();
+  useNotificationTaps();
 
   return (
     <Tab.Navigator

@@ -10,4 +10,7 @@ defineTour('Settings', async (app, captureScreen) => {
   await app.typeText('Search currencies', 'no such currency');
   await captureScreen('settings-currency-no-match');
   await app.pressControl('Close');
+
+  await app.pressControl('About Vitrine');
+  await captureScreen('about');
 });

@@ -32,3 +32,14 @@ test('says so when a full disk prevents a currency change', async () => {
 
   expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
 });
+
+test('About has the record-keeping disclaimer', async () => {
+  await renderApp({ dataset: {} });
+  await pressControl('Settings');
+
+  await pressControl('About Vitrine');
+
+  expect(
+    screen.getByText(/no valuations, no authentication and no financial advice/),
+  ).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCommitWithToast, useRecords } from '../../hooks/useRecords';
 import { ExportRow } from '../backup/ExportRow';
+import { LockRow } from '../lock/LockRow';
 import { PlanCard } from '../subscription/PlanCard';
 
 export function SettingsScreen(): ReactElement {
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <PlanCard />
         <Group title="Privacy and preferences">
+          <LockRow />
           <DefaultCurrencyRow />
         </Group>
         <Group
