@@ -1,0 +1,94 @@
+// Shows the introduction's panels as pages that the user swipes.
+
+import { type ReactElement, useEffect, useRef } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  useWindowDimensions,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { View } from 'tamagui';
+
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { type Panel, PANELS } from './panels';
+import { useIsShortWindow } from './useIsShortWindow';
+
+/** Android rounds a page's offset to whole pixels. */
+const PAGE_OFFSET_TOLERANCE = 2;
+
+interface PanelPagerProps {
+  panelIndex: number;
+  onChangePanel: (panelIndex: number) => void;
+}
+
+export function PanelPager({ panelIndex, onChangePanel }: PanelPagerProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrolledIndexRef = useRef(0);
+  useAnnouncement(PANELS[panelIndex]?.title);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: panelIndex * width, animated: !isMotionReduced });
+  }, [panelIndex, width, isMotionReduced]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { x: offset } = nativeEvent.contentOffset;
+    const index = Math.round(offset / width);
+    // An offset between pages, or on the page that Continue is leaving, would undo Continue.
+    const isAligned = Math.abs(offset - index * width) <= PAGE_OFFSET_TOLERANCE;
+    if (!isAligned || index === scrolledIndexRef.current) return;
+    scrolledIndexRef.current = index;
+    onChangePanel(index);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      testID="onboarding-pager"
+      horizontal
+      pagingEnabled
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+      tabIndex={0}
+    >
+      {PANELS.map((panel, index) => (
+        <View key={panel.title} width={width} aria-hidden={index !== panelIndex}>
+          <PanelContent panel={panel} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+/** The illustration takes the height that the text leaves. With large text the panel scrolls. */
+function PanelContent({ panel: { title, message, Illustration } }: { panel: Panel }): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }} alwaysBounceVertical={false} tabIndex={0}>
+      <View flexGrow={1} minHeight={140} marginHorizontal="$screen" marginBottom={12}>
+        <Illustration />
+      </View>
+      <View
+        paddingHorizontal="$screen"
+        paddingBottom={isShortWindow ? 0 : 20}
+        gap={isShortWindow ? 6 : 12}
+      >
+        <Text
+          role="heading"
+          variant={isShortWindow ? 'title' : 'largeTitle'}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </Text>
+        <Text isSecondary {...(!isShortWindow && { fontSize: 17, lineHeight: 25 })}>
+          {message}
+        </Text>
+      </View>
+    </ScrollView>
+  );
+}
