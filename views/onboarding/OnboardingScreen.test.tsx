@@ -36,7 +36,7 @@ describe('introduction', () => {
 
   test.each([
     [1, 'Values are the ones you declare'],
-    [2, 'Your first 10 items are free'],
+    [2, 'Free for your first 10 items'],
     [3, 'Name your first collection'],
   ])('after %i presses of Continue shows "%s"', async (pressCount, expectedHeading) => {
     await renderApp();

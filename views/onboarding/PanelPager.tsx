@@ -57,7 +57,11 @@ export function PanelPager({ panelIndex, onChangePanel }: PanelPagerProps): Reac
       tabIndex={0}
     >
       {PANELS.map((panel, index) => (
-        <View key={panel.title} width={width} aria-hidden={index !== panelIndex}>
+        <View
+          key={panel.title}
+          style={{ width, height: '100%' }}
+          aria-hidden={index !== panelIndex}
+        >
           <PanelContent panel={panel} />
         </View>
       ))}

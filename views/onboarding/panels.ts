@@ -27,7 +27,7 @@ export const PANELS: readonly Panel[] = [
     Illustration: ValuesIllustration,
   },
   {
-    title: `Your first ${FREE_ITEM_LIMIT} items are free`,
+    title: `Free for your first ${FREE_ITEM_LIMIT}\u00A0items`,
     message: `Keep ${FREE_COLLECTION_LIMIT} collection of up to ${FREE_ITEM_LIMIT} items. Plus removes both limits and adds PDF reports for your insurer.`,
     Illustration: FreePlanIllustration,
   },
