@@ -2,7 +2,7 @@
 
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentType, createContext, type ReactElement, type Ref, use } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../hooks/useColors';
 
@@ -20,7 +20,10 @@ export function Input({ style, ...props }: InputProps): ReactElement {
   return (
     <NativeInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Android paints the selection opaque behind the text, and iOS uses the color for the caret.
+      selectionColor={Platform.OS === 'android' ? colors.accentSoft : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       style={[
         {
           minWidth: 0,
