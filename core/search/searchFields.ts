@@ -4,7 +4,6 @@ import { CATEGORY_LABELS, EVENT_LABELS } from '../../constants/labels';
 import type { Item, ProvenanceEvent } from '../records/types';
 import type { Records } from '../storage/records';
 
-export const TITLE_LABEL = 'Title';
 export const SERIAL_NUMBER_LABEL = 'Serial number';
 
 export interface SearchField {
@@ -14,10 +13,10 @@ export interface SearchField {
 
 type OptionalField = [label: string, text: string | null];
 
-/** Returns the non-empty texts of the item, its events and its values, most specific first. */
+/** Returns the non-empty texts of the item, its events and its values. The title is first. */
 export function getSearchFields(records: Records, item: Item): SearchField[] {
   const fields: OptionalField[] = [
-    [TITLE_LABEL, item.title],
+    ['Title', item.title],
     [SERIAL_NUMBER_LABEL, item.serialNumber],
     ['Maker', item.maker],
     ['Model', item.model],

@@ -1,0 +1,77 @@
+import type { AppPage } from './support/AppPage';
+import { defineTour } from './support/screens';
+
+async function chooseMenuAction(app: AppPage, name: string) {
+  await app.pressControl('More');
+  await app.pressControl(name);
+}
+
+async function openSampleCollection(app: AppPage, name: RegExp) {
+  await app.openPreview({ dataset: 'sample', billing: 'plus' });
+  await app.pressControl(name);
+}
+
+defineTour('Collections and Search', async (app, captureScreen) => {
+  await app.openPreview({ dataset: 'sample', billing: 'plus' });
+  await captureScreen('collections');
+
+  await app.pressControl('Search');
+  await captureScreen('search');
+  await app.typeText('Search all collections', 'gold');
+  await captureScreen('search-results');
+  await app.typeText('Search all collections', 'no such item');
+  await captureScreen('search-no-match');
+  await app.pressControl('Back');
+
+  await app.pressControl('New collection');
+  await app.pressControl('Create collection');
+  await captureScreen('collections-new-error');
+  await app.typeText('Collection name', 'Stamps');
+  await app.pressControl('Create collection');
+  await captureScreen('collection-empty');
+});
+
+defineTour('Collection Detail', async (app, captureScreen) => {
+  await openSampleCollection(app, /^Watches/);
+  await captureScreen('collection-grid');
+  await app.pressControl('Show as list');
+  await captureScreen('collection-list');
+  await app.pressControl('Sort');
+  await captureScreen('collection-sort');
+  await app.pressControl(/^Value/, 'radio');
+  await app.typeText('Search title or serial', 'no such item');
+  await captureScreen('collection-no-match');
+  await app.pressControl('Show all items');
+
+  await app.pressControl('More');
+  await captureScreen('collection-menu');
+  await app.pressControl('Choose cover');
+  await captureScreen('collection-cover');
+  await app.pressControl(/^Blue diver, photo 1/, 'radio');
+  await chooseMenuAction(app, 'Delete collection');
+  await captureScreen('collection-delete');
+});
+
+defineTour('Selection', async (app, captureScreen) => {
+  await openSampleCollection(app, /^Watches/);
+  await chooseMenuAction(app, 'Select items');
+  await app.pressControl(/^Blue diver/, 'checkbox');
+  await app.pressControl(/^Gold dress watch/, 'checkbox');
+  await captureScreen('collection-selection');
+  await app.pressControl('Move');
+  await captureScreen('collection-move');
+});
+
+defineTour('Missing records and Update values', async (app, captureScreen) => {
+  await openSampleCollection(app, /^Coins and cards/);
+  await chooseMenuAction(app, 'Missing records');
+  await captureScreen('missing-records');
+  await app.pressControl('Back');
+
+  await chooseMenuAction(app, 'Update values');
+  await captureScreen('update-values');
+  await app.typeText('Gold ducat, 1908, new value', '1250');
+  await app.typeText('Harbor League card, new value', '12,5,0');
+  await app.pressControl('Save');
+  await captureScreen('update-values-error');
+});
