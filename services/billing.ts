@@ -1,5 +1,7 @@
 // The app store's subscription billing.
 
+import type { Unsubscribe } from '../utils/observable';
+
 export interface Plan {
   id: string;
   title: string;
@@ -12,6 +14,8 @@ export interface Entitlement {
   plusActive: boolean;
   /** ISO timestamp, or null where the store gives none. */
   expiresAt: string | null;
+  /** False after the user cancels, while the paid period continues. Null if unknown. */
+  willRenew: boolean | null;
 }
 
 export type PurchaseResult =
@@ -19,10 +23,15 @@ export type PurchaseResult =
   | { status: 'pending' }
   | { status: 'cancelled' };
 
-/** Each method rejects if the store is unreachable or refuses. */
+/** Each asynchronous method rejects if the store is unreachable or refuses. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
   purchase(planId: string): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** Resolves to null if the user cancels the store's sign-in prompt. */
+  restore(): Promise<Entitlement | null>;
   getEntitlement(): Promise<Entitlement>;
+  /** Opens the store's page for changing or cancelling the subscription. */
+  openManagement(): Promise<void>;
+  /** Calls `listener` when the store reports a renewal, an approval or a refund. */
+  subscribeToUpdates(listener: () => void): Unsubscribe;
 }
