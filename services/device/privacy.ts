@@ -2,9 +2,13 @@
 
 import { DevicePrivacy } from '../../modules/device-privacy';
 import type { Privacy } from '../privacy';
+import { cancelOpenDialog } from './dialogs';
 
 export const devicePrivacy: Privacy = {
   excludeFromBackup: () => DevicePrivacy.excludeFromBackup(),
   setAppSwitcherProtection: (isEnabled) => DevicePrivacy.setAppSwitcherProtection(isEnabled),
-  dismissSystemDialogs: () => DevicePrivacy.dismissSystemDialogs(),
+  async dismissSystemDialogs() {
+    await DevicePrivacy.dismissSystemDialogs();
+    cancelOpenDialog();
+  },
 };
