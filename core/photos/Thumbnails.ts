@@ -4,7 +4,7 @@ import { THUMBNAIL_SIDE_PX } from '../../constants/limits';
 import type { Services } from '../../services';
 import type { FilePath } from '../../services/files';
 import { createSerialQueue, throwIfAborted } from '../../utils/async';
-import { getStagingPath, getThumbnailPath } from './photoPaths';
+import { findPhotoFile, getThumbnailPath } from './photoPaths';
 
 const THUMBNAIL_QUALITY = 0.7;
 
@@ -35,7 +35,7 @@ export class Thumbnails {
 
   private async writeThumbnail(photoPath: FilePath): Promise<FilePath> {
     const { files, images } = this.services;
-    const sourcePath = [photoPath, getStagingPath(photoPath)].find((path) => files.hasFile(path));
+    const sourcePath = findPhotoFile(files, photoPath);
     if (!sourcePath) throw new Error(`No file exists at photoPath ${photoPath}`);
     const outputPath = getThumbnailPath(photoPath);
     await images.writeJpeg({

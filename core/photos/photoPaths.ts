@@ -1,6 +1,6 @@
 // The locations of photo files. One file name identifies a photo in all three directories.
 
-import type { FilePath } from '../../services/files';
+import type { FilePath, Files } from '../../services/files';
 
 export const PHOTO_DIRECTORY = 'documents/photos' satisfies FilePath;
 /** Holds the photos of drafts and imports until the commit that refers to them. */
@@ -18,6 +18,11 @@ export function getStagingPath(photoPath: FilePath): FilePath {
 
 export function getThumbnailPath(photoPath: FilePath): FilePath {
   return `${THUMBNAIL_DIRECTORY}/${getFileName(photoPath)}`;
+}
+
+/** Returns the current location of a stored or staged photo, or undefined if its file is missing. */
+export function findPhotoFile(files: Files, photoPath: FilePath): FilePath | undefined {
+  return [photoPath, getStagingPath(photoPath)].find((path) => files.hasFile(path));
 }
 
 function getFileName(path: FilePath): string {

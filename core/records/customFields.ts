@@ -34,6 +34,19 @@ export function isShownInReportsByDefault(label: string): boolean {
   return NORMALIZED_REPORTED_LABELS.has(normalizeForSearch(label));
 }
 
+/** True for a label such as "Certificate number" or "Cert #", whose value identifies one object. */
+export function isIdentifierLabel(label: string): boolean {
+  return /\b(serial|cert|certificate|certification)\b/.test(normalizeForSearch(label));
+}
+
+/** Returns the labels suggested for `category` that are not among `usedLabels`. */
+export function getUnusedLabels(category: Category, usedLabels: readonly string[]): string[] {
+  const normalizedLabels = new Set(usedLabels.map(normalizeForSearch));
+  return SUGGESTED_LABELS[category].filter(
+    (label) => !normalizedLabels.has(normalizeForSearch(label)),
+  );
+}
+
 export function createCustomField(label: string, value: string): CustomField {
   return { label, value, showInReports: isShownInReportsByDefault(label) };
 }

@@ -1,14 +1,15 @@
 // Operations on provenance events.
 
+import type { ItemStatus } from '../../constants/enums';
 import { EVENT_LABELS } from '../../constants/labels';
 import { isWhollyBefore } from '../../utils/calendarDates';
 import type { Money } from '../../utils/formatter';
 import { type ChangeSet, mergeChangeSets } from '../storage/changeSet';
 import type { Records } from '../storage/records';
 import { getTimestamps, type OperationContext, updateRecord } from './operation';
-import { type PhotoInput, replacePhotos } from './photos';
+import { getEventDocuments, type PhotoInput, replacePhotos } from './photos';
 import { type EventFields, eventFieldsSchema } from './schemas';
-import { deriveStatus } from './status';
+import { deriveStatus, getOpenLossEvent } from './status';
 import type { Item, ProvenanceEvent, ValueEntry } from './types';
 import { assertNotFuture, getRequiredRecord, parseFields, ValidationError } from './validation';
 import { createValueEntry, deleteValue } from './values';
@@ -24,6 +25,15 @@ export interface EventInput {
   appraisedValue?: Money | null;
 }
 
+/** What deleting an event changes besides the timeline. */
+export interface DeletionEffects {
+  /** Null if the item's status stays the same. */
+  newStatus: ItemStatus | null;
+  clearsAcquisitionDate: boolean;
+  documentCount: number;
+  linkedValue: ValueEntry | undefined;
+}
+
 /** A sale before the acquisition describes an earlier owner, not the end of this ownership. */
 export class SaleBeforeAcquisitionError extends ValidationError {
   constructor() {
@@ -37,7 +47,7 @@ export function getEventTitle(event: ProvenanceEvent): string {
 
 /** Returns the declared value that follows `event`, if it has one. */
 export function getLinkedValue(records: Records, event: ProvenanceEvent): ValueEntry | undefined {
-  return records.values.getByParent(event.itemId).find((entry) => entry.eventId === event.id);
+  return getLinkedValues(records, event)[0];
 }
 
 export function saveEvent(context: OperationContext, input: EventInput): ChangeSet {
@@ -51,6 +61,9 @@ export function saveEvent(context: OperationContext, input: EventInput): ChangeS
   }
 
   const event = { id: input.id, itemId: item.id, ...fields, ...getTimestamps(now, storedEvent) };
+  if (event.date !== storedEvent?.date || event.type !== storedEvent.type) {
+    assertRecoveryOrder(event, storedEvent, getOtherEvents(records, item.id, event.id));
+  }
   const documentOwner = { itemId: item.id, eventId: event.id, kind: 'document' } as const;
   return mergeChangeSets([
     { upserts: { events: [event] } },
@@ -64,23 +77,72 @@ export function saveEvent(context: OperationContext, input: EventInput): ChangeS
 export function deleteEvent(
   context: OperationContext,
   eventId: string,
+  options: { keepsValue: boolean },
+): ChangeSet {
+  const event = getRequiredRecord(context.records.events, eventId);
+  const item = getRequiredRecord(context.records.items, event.itemId);
+  return mergeChangeSets([
+    deleteEventRecords(context, event, options),
+    synchronizeItem(context, item, eventId, undefined),
+  ]);
+}
+
+/** Like `deleteEvent`, for a caller that updates the item itself. */
+export function deleteEventRecords(
+  context: OperationContext,
+  event: ProvenanceEvent,
   { keepsValue }: { keepsValue: boolean },
 ): ChangeSet {
-  const { records, now } = context;
-  const event = getRequiredRecord(records.events, eventId);
-  const item = getRequiredRecord(records.items, event.itemId);
-  const linkedValue = getLinkedValue(records, event);
-
-  let valueChanges: ChangeSet = {};
-  if (linkedValue) {
-    valueChanges = keepsValue ? unlinkValue(linkedValue, now) : deleteValue(linkedValue.id);
-  }
+  const valueChanges = getLinkedValues(context.records, event).map((entry) =>
+    keepsValue ? unlinkValue(entry, context.now) : deleteValue(entry.id),
+  );
   return mergeChangeSets([
-    { deletes: { events: [eventId] } },
-    synchronizeItem(context, item, eventId, undefined),
-    replacePhotos(context, { itemId: item.id, eventId, kind: 'document' }, []),
-    valueChanges,
+    { deletes: { events: [event.id] } },
+    replacePhotos(context, { itemId: event.itemId, eventId: event.id, kind: 'document' }, []),
+    ...valueChanges,
   ]);
+}
+
+export function getDeletionEffects(records: Records, event: ProvenanceEvent): DeletionEffects {
+  const item = getRequiredRecord(records.items, event.itemId);
+  const status = deriveStatus(getOtherEvents(records, item.id, event.id));
+  return {
+    newStatus: status === item.status ? null : status,
+    clearsAcquisitionDate: item.acquiredEventId === event.id,
+    documentCount: getEventDocuments(records, event).length,
+    linkedValue: getLinkedValue(records, event),
+  };
+}
+
+/** An import can link several values to one event. */
+function getLinkedValues(records: Records, event: ProvenanceEvent): ValueEntry[] {
+  return records.values.getByParent(event.itemId).filter((entry) => entry.eventId === event.id);
+}
+
+function getOtherEvents(records: Records, itemId: string, eventId: string): ProvenanceEvent[] {
+  return records.events.getByParent(itemId).filter(({ id }) => id !== eventId);
+}
+
+/** Refuses a recovery dated before its loss, whichever of the two `event` is. */
+function assertRecoveryOrder(
+  event: ProvenanceEvent,
+  storedEvent: ProvenanceEvent | undefined,
+  otherEvents: readonly ProvenanceEvent[],
+): void {
+  const recoveries = otherEvents.filter(({ type }) => type === 'recovered');
+  const isOpenLoss = (loss: ProvenanceEvent): boolean =>
+    getOpenLossEvent([loss, ...recoveries]) !== undefined;
+
+  if (event.type === 'recovered') {
+    const losses = otherEvents.filter(({ type }) => type === 'lost');
+    const candidates = losses.some(isOpenLoss) ? losses.filter(isOpenLoss) : losses;
+    if (candidates.length > 0 && candidates.every(({ date }) => isWhollyBefore(event.date, date))) {
+      throw new ValidationError('date', 'This recovery is dated before the loss');
+    }
+  }
+  if (storedEvent?.type === 'lost' && !isOpenLoss(storedEvent) && isOpenLoss(event)) {
+    throw new ValidationError('date', 'This loss is dated after its recovery');
+  }
 }
 
 /** Updates the item's status and acquisition after `eventId` became `event`, or was deleted. */
@@ -90,7 +152,7 @@ function synchronizeItem(
   eventId: string,
   event: ProvenanceEvent | undefined,
 ): ChangeSet {
-  const otherEvents = records.events.getByParent(item.id).filter(({ id }) => id !== eventId);
+  const otherEvents = getOtherEvents(records, item.id, eventId);
   const status = deriveStatus(event ? [...otherEvents, event] : otherEvents);
   const isMirroredEvent = item.acquiredEventId === eventId;
 
@@ -113,7 +175,10 @@ function synchronizeLinkedValue(
   appraisedValue: Money | null | undefined,
 ): ChangeSet {
   const linkedValue = getLinkedValue(context.records, event);
-  if (event.type !== 'appraised') return linkedValue ? unlinkValue(linkedValue, context.now) : {};
+  if (event.type !== 'appraised') {
+    const wasAppraised = context.records.events.getById(event.id)?.type === 'appraised';
+    return linkedValue && wasAppraised ? unlinkValue(linkedValue, context.now) : {};
+  }
 
   const money = appraisedValue === undefined ? linkedValue : appraisedValue;
   if (!money) return linkedValue ? deleteValue(linkedValue.id) : {};
@@ -125,7 +190,7 @@ function synchronizeLinkedValue(
       amountCents: money.amountCents,
       currency: money.currency,
       date: event.date,
-      source: 'appraisal',
+      source: linkedValue?.source ?? 'appraisal',
       note: linkedValue?.note,
     },
   });

@@ -2,9 +2,11 @@
 
 import type { PhotoKind } from '../../constants/enums';
 import { type ChangeSet, mergeChangeSets } from '../storage/changeSet';
+import type { Records } from '../storage/records';
 import { assertAllowedByPlan } from '../subscription/limits';
+import { deleteEventRecords } from './events';
 import { getTimestamps, type OperationContext, updateRecord } from './operation';
-import { deletePhotos, type PhotoInput, replacePhotos } from './photos';
+import { deletePhotos, getEventDocuments, type PhotoInput, replacePhotos } from './photos';
 import { eventFieldsSchema, type ItemFields, itemFieldsSchema } from './schemas';
 import type { Item, ProvenanceEvent } from './types';
 import { assertNotFuture, getRequiredRecord, parseFields } from './validation';
@@ -67,6 +69,13 @@ export function deleteItems(context: OperationContext, itemIds: readonly string[
   return mergeChangeSets([{ deletes }, deletePhotos(context, itemPhotos)]);
 }
 
+/** True if clearing the item's acquisition date would delete more than its date and source. */
+export function hasAcquiredEventDetails(records: Records, itemId: string): boolean {
+  const event = records.events.getById(records.items.getById(itemId)?.acquiredEventId);
+  if (!event) return false;
+  return Boolean(event.notes ?? event.location) || getEventDocuments(records, event).length > 0;
+}
+
 /** Creates, updates or deletes the event that mirrors the item's acquisition date and source. */
 function mirrorAcquiredEvent(
   context: OperationContext,
@@ -77,14 +86,7 @@ function mirrorAcquiredEvent(
   const storedEvent = records.events.getById(storedItem?.acquiredEventId ?? null);
 
   if (item.acquiredOn === null || item.acquiredEventId === null) {
-    if (!storedEvent) return {};
-    const documents = records.photos
-      .getByParent(item.id)
-      .filter((photo) => photo.eventId === storedEvent.id);
-    return mergeChangeSets([
-      { deletes: { events: [storedEvent.id] } },
-      deletePhotos(context, documents),
-    ]);
+    return storedEvent ? deleteEventRecords(context, storedEvent, { keepsValue: true }) : {};
   }
 
   const mirroredFields = { date: item.acquiredOn, counterparty: item.acquiredFrom };

@@ -34,6 +34,11 @@ export function getCoverPhoto(records: Records, itemId: string): Photo | undefin
   return records.photos.getByParent(itemId).find((photo) => photo.isCover);
 }
 
+/** Returns the first photo marked as the cover, else the first photo. */
+export function selectCover(photos: readonly PhotoInput[]): PhotoInput | undefined {
+  return photos.find(({ isCover }) => isCover) ?? photos[0];
+}
+
 /** Makes `inputs` the owner's complete list. Item photos end with exactly one cover. */
 export function replacePhotos(
   context: OperationContext,
@@ -44,7 +49,7 @@ export function replacePhotos(
   if (owner.kind === 'item' && inputs.length > MAX_ITEM_PHOTO_COUNT) {
     throw new ValidationError('photos', `An item holds at most ${MAX_ITEM_PHOTO_COUNT} photos`);
   }
-  const cover = owner.kind === 'item' ? (inputs.find(({ isCover }) => isCover) ?? inputs[0]) : null;
+  const cover = owner.kind === 'item' ? selectCover(inputs) : null;
 
   const changedPhotos = inputs.flatMap((input, order): Photo[] => {
     const isCover = input === cover;

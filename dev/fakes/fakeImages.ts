@@ -9,11 +9,16 @@ export interface FakeImages extends Images {
 }
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+const JPEG_END_MARKER = [0xff, 0xd9];
 const SOURCE_SIZE = { width: 4000, height: 3000 };
 
 /** Returns bytes that the fake accepts as an image. `label` makes them distinguishable. */
 export function createFakeJpeg(label: string): Uint8Array {
-  return Uint8Array.from([...JPEG_SIGNATURE, ...new TextEncoder().encode(label)]);
+  return Uint8Array.from([
+    ...JPEG_SIGNATURE,
+    ...new TextEncoder().encode(label),
+    ...JPEG_END_MARKER,
+  ]);
 }
 
 export function createFakeImages(files: FakeFiles): FakeImages {

@@ -26,6 +26,8 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): Reac
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       facing="back"
+      // The app is locked to portrait, so iOS would otherwise store a landscape shot on its side.
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={onError}

@@ -1,0 +1,274 @@
+import { act, screen } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle } from 'react';
+
+import { PHOTO_DIRECTORY, STAGING_DIRECTORY } from '../../core/photos/photoPaths';
+import { getCoverPhoto, getItemPhotos } from '../../core/records/photos';
+import { buildPhoto, DEFAULT_ITEM_ID } from '../../dev/data/builders';
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { createFakeJpeg } from '../../dev/fakes/fakeImages';
+import {
+  addImages,
+  buildItemDataset,
+  openItemEditor,
+  pickFromLibrary,
+  selectImages,
+  suspendImageProcessing,
+} from '../../dev/testing/editors';
+import {
+  advanceTime,
+  pressControl,
+  readStoredRecords,
+  typeText,
+} from '../../dev/testing/renderApp';
+import type { ViewfinderProps } from '../../services/camera';
+
+const PHOTO_A = buildPhoto({ order: 0, isCover: true });
+const PHOTO_B = buildPhoto({ order: 1 });
+const TWO_PHOTO_DATASET = buildItemDataset({}, { photos: [PHOTO_A, PHOTO_B] });
+
+function readStoredImages(services: FakeServices) {
+  return getItemPhotos(readStoredRecords(services), DEFAULT_ITEM_ID, 'item').map(({ filePath }) =>
+    services.files.getBytes(filePath),
+  );
+}
+
+async function openCamera() {
+  await pressControl('Add photos');
+  await pressControl('Take photo');
+}
+
+describe('the library', () => {
+  test('adds several photos in the order of the selection', async () => {
+    const services = await openItemEditor(buildItemDataset());
+
+    await addImages(services, ['a.jpg', 'b.jpg']);
+    await pressControl('Save');
+
+    expect(readStoredImages(services)).toEqual(['a.jpg', 'b.jpg'].map(createFakeJpeg));
+  });
+
+  test.each([
+    ['Add receipts', 'receipt'],
+    ['Add condition photos', 'condition'],
+  ])('stores the result of "%s" with the kind %s', async (addLabel, kind) => {
+    const services = await openItemEditor(buildItemDataset());
+
+    await addImages(services, ['a.jpg'], addLabel);
+    await pressControl('Save');
+
+    expect(readStoredRecords(services).photos.getAll()).toMatchObject([{ kind, isCover: false }]);
+  });
+
+  test('names an unreadable photo and adds the others', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    selectImages(services, ['a.jpg']);
+    services.photoLibrary.nextSelection.unshift({ name: 'broken.heic', bytes: Uint8Array.of(1) });
+
+    await pickFromLibrary();
+
+    expect(screen.getByText('Couldn’t read “broken.heic”')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Photo 1 of 1, Cover' })).toBeOnTheScreen();
+  });
+
+  test('reports a full disk and keeps the form', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    await typeText('Maker', 'Harbor');
+    services.disk.availableByteCount = 0;
+
+    await addImages(services, ['a.jpg', 'b.jpg']);
+
+    expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Maker')).toHaveDisplayValue('Harbor');
+  });
+
+  test('links to Settings when access is denied', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    services.photoLibrary.isPermissionGranted = false;
+    await pickFromLibrary();
+
+    await pressControl(/^Photo access is off/);
+
+    expect(services.system.openSettingsCount).toBe(1);
+  });
+
+  test('offers no more photos at the limit of 20', async () => {
+    const photos = Array.from({ length: 19 }, (_, order) => buildPhoto({ order }));
+    const services = await openItemEditor(buildItemDataset({}, { photos }));
+
+    await addImages(services, ['a.jpg', 'b.jpg']);
+
+    expect(screen.getByText('An item holds at most 20 photos')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+  });
+});
+
+describe('photos in progress', () => {
+  test('are counted', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    suspendImageProcessing(services);
+
+    await addImages(services, ['a.jpg', 'b.jpg']);
+
+    expect(screen.getByText('Adding photo 1 of 2…')).toBeOnTheScreen();
+  });
+
+  test('are included in a save', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    const resumeProcessing = suspendImageProcessing(services);
+    await addImages(services, ['a.jpg', 'b.jpg']);
+    await pressControl('Save');
+
+    resumeProcessing();
+    await advanceTime();
+
+    expect(readStoredImages(services)).toHaveLength(2);
+  });
+
+  test('stop a waiting save if one fails', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    const resumeProcessing = suspendImageProcessing(services);
+    services.photoLibrary.nextSelection = [{ name: 'broken.heic', bytes: Uint8Array.of(1) }];
+    await pickFromLibrary();
+    await pressControl('Save');
+
+    resumeProcessing();
+    await advanceTime();
+
+    expect(screen.getByText('Couldn’t read “broken.heic”')).toBeOnTheScreen();
+  });
+});
+
+describe('the actions of a photo', () => {
+  test('move it without dragging', async () => {
+    const services = await openItemEditor(TWO_PHOTO_DATASET);
+
+    await pressControl('Photo 2 of 2');
+    await pressControl('Move earlier');
+    await pressControl('Save');
+
+    expect(readStoredImages(services)).toEqual(
+      [PHOTO_B.filePath, PHOTO_A.filePath].map(createFakeJpeg),
+    );
+  });
+
+  test('make it the only cover', async () => {
+    const services = await openItemEditor(TWO_PHOTO_DATASET);
+
+    await pressControl('Photo 2 of 2');
+    await pressControl('Make cover');
+    await pressControl('Save');
+
+    const covers = readStoredRecords(services)
+      .photos.getAll()
+      .filter(({ isCover }) => isCover);
+    expect(covers).toMatchObject([{ id: PHOTO_B.id }]);
+  });
+
+  test('pass the cover on when it is removed', async () => {
+    const services = await openItemEditor(TWO_PHOTO_DATASET);
+
+    await pressControl('Photo 1 of 2, Cover');
+    await pressControl('Remove');
+    await pressControl('Save');
+
+    expect(getCoverPhoto(readStoredRecords(services), DEFAULT_ITEM_ID)?.id).toBe(PHOTO_B.id);
+  });
+});
+
+test('discarding deletes the staged files and keeps the stored ones', async () => {
+  const services = await openItemEditor(TWO_PHOTO_DATASET);
+  await addImages(services, ['c.jpg']);
+
+  await pressControl('Cancel');
+  await pressControl('Discard');
+  await advanceTime();
+
+  expect(services.files.listDirectory(STAGING_DIRECTORY)).toEqual([]);
+  expect(services.files.listDirectory(PHOTO_DIRECTORY)).toHaveLength(2);
+});
+
+describe('the camera', () => {
+  test('takes several photos', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    await openCamera();
+
+    await pressControl('Take photo');
+    await pressControl('Take photo');
+    await pressControl('Done');
+    await pressControl('Save');
+
+    expect(readStoredImages(services)).toHaveLength(2);
+  });
+
+  test('turns the torch on', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    const Viewfinder = jest.fn((_props: ViewfinderProps) => null);
+    services.camera.Viewfinder = Viewfinder;
+    await openCamera();
+
+    await pressControl('Turn torch on');
+
+    expect(Viewfinder.mock.lastCall?.[0].isTorchOn).toBe(true);
+  });
+
+  test('closes in the background', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    await openCamera();
+
+    act(() => services.system.setLifecycleState('background'));
+
+    expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('starts again with Retry after an error', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    const { Viewfinder } = services.camera;
+    services.camera.Viewfinder = function FailingViewfinder({ onError }) {
+      useEffect(() => onError(), [onError]);
+      return null;
+    };
+    await openCamera();
+    services.camera.Viewfinder = Viewfinder;
+
+    await pressControl('Retry');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  test('reports a failed capture', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    services.camera.Viewfinder = function FailingViewfinder({ ref, onReady }) {
+      useImperativeHandle(ref, () => ({
+        takePhoto: () => Promise.reject(new Error('Capture failed')),
+      }));
+      useEffect(() => onReady(), [onReady]);
+      return null;
+    };
+    await openCamera();
+
+    await pressControl('Take photo');
+
+    expect(screen.getByText('Couldn’t take the photo. Try again.')).toBeOnTheScreen();
+  });
+
+  test('links to Settings when access is denied', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    services.camera.isPermissionGranted = false;
+    await openCamera();
+
+    await pressControl(/^Camera access is off/);
+
+    expect(services.system.openSettingsCount).toBe(1);
+  });
+
+  test('leaves the editor working when access is denied', async () => {
+    const services = await openItemEditor(buildItemDataset());
+    services.camera.isPermissionGranted = false;
+    await openCamera();
+
+    await addImages(services, ['a.jpg']);
+    await pressControl('Save');
+
+    expect(readStoredImages(services)).toHaveLength(1);
+  });
+});
