@@ -1,6 +1,7 @@
 // Gathers everything that is recorded about one item, in display order.
 
 import { compareOrdinally } from '../../utils/text';
+import { getDueDate } from '../reminders/dueDates';
 import type { Records } from '../storage/records';
 import { getLinkedValue } from './events';
 import { getEventDocuments, getItemPhotos } from './photos';
@@ -55,6 +56,6 @@ export function getItemRecords(records: Records, itemId: string): ItemRecords | 
     reminders: records.reminders
       .getByParent(itemId)
       .filter(({ status }) => status !== 'done')
-      .sort((a, b) => compareOrdinally(a.snoozedUntil ?? a.dueAt, b.snoozedUntil ?? b.dueAt)),
+      .sort((a, b) => compareOrdinally(getDueDate(a), getDueDate(b))),
   };
 }

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
 import { EditorScreen, EditorScrollView } from '../../components/form/EditorScreen';
@@ -40,6 +41,7 @@ export function ValueEditorScreen({ route, navigation }: ScreenProps<'ValueEdito
   const today = useToday();
   const [storedEntry] = useState(() => records.values.getById(valueId));
   const [id] = useState(() => valueId ?? system.createId());
+  const isLinkedToEvent = Boolean(storedEntry?.eventId);
 
   const form = useForm({
     resolver: zodResolver(
@@ -70,8 +72,13 @@ export function ValueEditorScreen({ route, navigation }: ScreenProps<'ValueEdito
   });
 
   async function confirmDeletion(): Promise<void> {
-    const request = { title: 'Delete this value?', confirmLabel: 'Delete', isDestructive: true };
-    if (!(await requestConfirmation(request))) return;
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this value?',
+      message: isLinkedToEvent ? 'The appraisal stays on the timeline.' : 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     editor.runTask(async () => {
       await commitOperation(() => deleteValue(id));
       navigation.goBack();
@@ -93,6 +100,14 @@ export function ValueEditorScreen({ route, navigation }: ScreenProps<'ValueEdito
           />
           <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         </Group>
+        {isLinkedToEvent && (
+          <Banner
+            title="Linked to an appraisal"
+            message="Changing the date also moves that event on the timeline. Choosing another source removes the link."
+            icon="link-outline"
+            tint="violet"
+          />
+        )}
         {storedEntry && (
           <Button
             label="Delete value"

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
 import type { Reminder } from '../../../core/records/types';
+import { getDueDate } from '../../../core/reminders/dueDates';
 import { useFormatter } from '../../../hooks/useAppCore';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useToday';
@@ -17,7 +18,7 @@ export function ItemReminders({ reminders }: { reminders: readonly Reminder[] })
   return (
     <Group title="Reminders">
       {reminders.map((reminder) => {
-        const dueDate = reminder.snoozedUntil ?? reminder.dueAt.slice(0, 10);
+        const dueDate = getDueDate(reminder);
         const isOverdue = dueDate < today;
         return (
           <Row

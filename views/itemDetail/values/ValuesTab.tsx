@@ -9,10 +9,11 @@ import { DECLARED_VALUE_NOTICE } from '../../../constants/labels';
 import type { ItemRecords } from '../../../core/records/itemRecords';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { TabList } from '../TabList';
+import { ValueChartCard } from './ValueChartCard';
 import { ValueRow } from './ValueRow';
 
 export function ValuesTab({ itemRecords }: { itemRecords: ItemRecords }): ReactElement {
-  const { item, values } = itemRecords;
+  const { item, values, currentValue } = itemRecords;
   const navigation = useAppNavigation();
 
   return (
@@ -24,6 +25,12 @@ export function ValuesTab({ itemRecords }: { itemRecords: ItemRecords }): ReactE
           <ValueRow entry={entry} />
         </ListCell>
       )}
+      ListHeaderComponent={
+        currentValue && (
+          // A new current value resets the inspected point.
+          <ValueChartCard key={currentValue.id} values={values} currentValue={currentValue} />
+        )
+      }
       ListFooterComponent={
         <View paddingTop={10}>
           <Footnote>{DECLARED_VALUE_NOTICE}</Footnote>
