@@ -25,6 +25,7 @@ export const AMOUNT_ERROR_MESSAGES: Record<AmountErrorCode, string> = {
   ambiguous: 'The separator could mark thousands or decimals',
 };
 
+const MAX_TEXT_LENGTH = 100;
 const AMOUNT_PARTS = /^((?:FR\.|KR\.|RS\.)?[^\d.,]*)([\d.,' ]*\d[.,]?)([^\d]*)$/;
 const AMBIGUOUS_CURRENCY_MARK = /^(\p{Sc}|(KR|FR|RS)\.?)?$/u;
 // Groups of three digits, or the Indian grouping of two digits before the last three.
@@ -38,14 +39,19 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
  * ("25.000"). If it is null, that form gives the error code `ambiguous`.
  */
 export function parseAmount(text: string, decimalSeparator: DecimalSeparator | null): ParsedAmount {
+  // `AMOUNT_PARTS` backtracks, so a long text would be slow to refuse.
+  if (text.length > MAX_TEXT_LENGTH) return { isValid: false, errorCode: 'malformed' };
   const normalizedText = normalizeAmountText(text);
   const [, prefix = '', digits, suffix = ''] = AMOUNT_PARTS.exec(normalizedText) ?? [];
   if (digits === undefined) return { isValid: false, errorCode: 'malformed' };
   if (/[-−(]/.test(prefix)) return { isValid: false, errorCode: 'negative' };
 
   const marks = [prefix.trim(), suffix.trim()];
-  const currency = marks.map(getMarkedCurrency).find((code) => code !== null) ?? null;
-  if (!marks.every(isCurrencyMark)) return { isValid: false, errorCode: 'malformed' };
+  const currencies = marks.map(getMarkedCurrency).filter((code) => code !== null);
+  const currency = currencies[0] ?? null;
+  if (!marks.every(isCurrencyMark) || currencies.some((code) => code !== currency)) {
+    return { isValid: false, errorCode: 'malformed' };
+  }
   if (decimalSeparator === null && AMBIGUOUS_NUMBER.test(digits)) {
     return { isValid: false, errorCode: 'ambiguous' };
   }

@@ -47,6 +47,7 @@ export function parseDate(text: string, order: DayMonthOrder | null): ParsedDate
 
   if (monthToken) return buildDate([year, getMonthNumber(monthToken), ...otherNumbers]);
   const [first, second] = otherNumbers;
+  if (yearIndex === 1 && second !== undefined) return { isValid: false, errorCode: 'malformed' };
   if (yearIndex === 0 || first === undefined || second === undefined) {
     return buildDate([year, ...otherNumbers]);
   }
