@@ -1,6 +1,7 @@
 // Renders the whole app on fake services, and drives it as a user does.
 
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { App } from '../../app/App';
 import { createAppCore } from '../../core/appCore';
@@ -13,6 +14,8 @@ const TRANSITION_MS = 700;
 
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 10_000 });
+// The photo strip's auto-scroll needs a native view handle, which the preset's mock does not return.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 export async function renderApp(options: TestOptions = {}) {
   const services = createTestServices(options);
