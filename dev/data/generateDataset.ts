@@ -7,7 +7,7 @@ import { buildCollection, buildEvent, buildItem, buildPhoto, buildValueEntry } f
 
 const ADJECTIVES = ['Gold', 'Silver', 'Émail', 'Art Déco', 'Antique', 'Signed', 'Early', 'Zürich'];
 const NOUNS = ['chronograph', 'brooch', 'etching', 'sovereign', 'rookie card', 'violin', 'medal'];
-const MAKERS = ['Atelier Nord', 'Royal Mint', 'Müller & Söhne', 'Studio Kyōto', 'Harbor Works'];
+const MAKERS = ['Atelier Nord', 'Northern Mint', 'Müller & Söhne', 'Studio Kyōto', 'Harbor Works'];
 const SOURCES = ['Estate auction, Boston', 'Dealer, Genève', 'Coin fair, München', 'Inherited'];
 const CURRENCIES = ['USD', 'USD', 'USD', 'EUR', 'GBP', 'CHF'];
 const LATER_EVENT_TYPES = ['serviced', 'exhibited', 'appraised'] as const;
