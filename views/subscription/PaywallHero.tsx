@@ -37,7 +37,12 @@ const REASON_TEXTS: Record<PaywallReason, { cause: string; invitation: string }>
   },
 };
 
-export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement {
+interface PaywallHeroProps {
+  reason: PaywallReason;
+  hasMark: boolean;
+}
+
+export function PaywallHero({ reason, hasMark }: PaywallHeroProps): ReactElement {
   const { cause, invitation } = REASON_TEXTS[reason];
   const planNote = PLAN_NOTES[usePlanStatus()];
 
@@ -48,11 +53,13 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactElement
       paddingBottom={20}
       backgroundColor="$accentSoft"
     >
-      <BrandMark size={64} />
+      {hasMark && <BrandMark size={64} />}
       <Text role="heading" variant="largeTitle" textAlign="center" marginVertical={4}>
         Vitrine Plus
       </Text>
-      <Text textAlign="center">{cause}</Text>
+      <Text weight="medium" textAlign="center">
+        {cause}
+      </Text>
       <Text textAlign="center">{planNote ?? invitation}</Text>
     </View>
   );

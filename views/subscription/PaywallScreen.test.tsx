@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ENCRYPTION_KEY_NAME } from '../../core/subscription/EntitlementCache';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { advanceTime, launchApp, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { relaunchApp } from '../../dev/testing/lifecycle';
+import { advanceTime, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { buildWatchDataset, renderPaywall } from '../../dev/testing/subscription';
 
 const STORE_UNAVAILABLE = 'Store unavailable, try again';
@@ -190,7 +191,6 @@ test('tells a lapsed user that the records remain', async () => {
 
 test('does not open for a subscriber whose cache is still loading', async () => {
   const services = await renderApp({ dataset: buildWatchDataset(0), billing: 'plus' });
-  screen.unmount();
   services.billing.mode = 'offline';
   const { getString } = services.secureStore;
   services.secureStore.getString = async (key) => {
@@ -198,7 +198,7 @@ test('does not open for a subscriber whose cache is still loading', async () => 
     return getString(key);
   };
   const getPlans = jest.spyOn(services.billing, 'getPlans');
-  await launchApp(services);
+  await relaunchApp(services);
 
   await pressControl('New collection');
   await advanceTime(5000);

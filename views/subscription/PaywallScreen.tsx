@@ -2,7 +2,7 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { View } from 'tamagui';
 
 import { Button } from '../../components/Button';
@@ -19,8 +19,13 @@ import { PaywallHero } from './PaywallHero';
 import { PlanList } from './PlanList';
 import { useCheckout } from './useCheckout';
 
+/** Below this height, the benefits would push the prices out of view, so the plans come first. */
+const COMPACT_WINDOW_HEIGHT = 740;
+
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const checkout = useCheckout();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
   useCloseWhenPlusIsActive();
 
   return (
@@ -40,12 +45,13 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
       />
       <View flex={1} backgroundColor="$background">
         <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }} tabIndex={0}>
-          <PaywallHero reason={route.params.reason} />
-          <View flexGrow={1} paddingHorizontal="$screen" paddingTop={16} gap={14}>
-            <BenefitList />
+          <PaywallHero reason={route.params.reason} hasMark={!isCompact} />
+          <View flexGrow={1} paddingHorizontal="$screen" paddingTop={16} paddingBottom={4} gap={16}>
+            {!isCompact && <BenefitList />}
             <PlanList checkout={checkout} />
+            {isCompact && <BenefitList />}
             <Text variant="caption" isSecondary textAlign="center">
-              Vitrine works without a subscription. Your records stay yours either way.
+              {'Vitrine works without a subscription.\nYour records stay yours either way.'}
             </Text>
           </View>
         </ScrollView>

@@ -1,19 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { BillingMode } from '../../dev/fakeBilling';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { advanceTime, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { enterForeground } from '../../dev/testing/lifecycle';
+import { pressControl, renderApp } from '../../dev/testing/renderApp';
 import { buildWatchDataset } from '../../dev/testing/subscription';
 
 async function renderSettings(billing: BillingMode, itemCount = 7) {
   const services = await renderApp({ dataset: buildWatchDataset(itemCount), billing });
   await pressControl('Settings');
   return services;
-}
-
-async function returnToForeground({ system }: FakeServices) {
-  act(() => system.setLifecycleState('active'));
-  await advanceTime();
 }
 
 test('counts the free items used', async () => {
@@ -41,7 +36,7 @@ test('shows the end date of a cancelled subscription', async () => {
   const services = await renderSettings('plus');
   services.billing.willRenew = false;
 
-  await returnToForeground(services);
+  await enterForeground(services);
 
   expect(screen.getByText('Ends Jan 11, 2028')).toBeOnTheScreen();
 });
@@ -51,7 +46,7 @@ test('shows no date if the store gives none', async () => {
   const entitlement = { plusActive: true, expiresAt: null, willRenew: true };
   services.billing.getEntitlement = async () => entitlement;
 
-  await returnToForeground(services);
+  await enterForeground(services);
 
   expect(screen.getByText('Unlimited items and PDFs')).toBeOnTheScreen();
 });
@@ -61,7 +56,7 @@ test('asks for a connection after 31 days offline', async () => {
   services.billing.mode = 'offline';
   services.clock.advanceBy(31 * 86_400_000);
 
-  await returnToForeground(services);
+  await enterForeground(services);
 
   expect(screen.getByText(/To confirm your Plus, go online/)).toBeOnTheScreen();
 });

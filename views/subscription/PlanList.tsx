@@ -39,7 +39,7 @@ export function PlanList({ checkout }: { checkout: Checkout }): ReactElement {
       <PlaceholderCard>
         <Icon name="cloud-offline-outline" size={28} color="textSecondary" />
         <Text isSecondary textAlign="center">
-          Plans and prices need a connection to the store.
+          Prices appear when the store answers.
         </Text>
       </PlaceholderCard>
     );
