@@ -1,4 +1,4 @@
-// The header of the Timeline and Values tabs: the item's thumbnail, title and current value.
+// The header of the Timeline and Values tabs: the item's thumbnail, title, and value or status.
 
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'tamagui';
@@ -9,7 +9,6 @@ import { ItemThumbnail } from '../../components/Thumbnail';
 import { STATUS_LABELS } from '../../constants/labels';
 import type { ItemRecords } from '../../core/records/itemRecords';
 import { useFormatter } from '../../hooks/useAppCore';
-import { joinDetails } from '../../utils/text';
 
 interface CompactHeaderProps {
   itemRecords: ItemRecords;
@@ -19,6 +18,7 @@ interface CompactHeaderProps {
 export function CompactHeader({ itemRecords, trailing }: CompactHeaderProps): ReactElement {
   const { item, currentValue } = itemRecords;
   const { formatMoney } = useFormatter();
+  const valueText = currentValue ? formatMoney(currentValue) : 'No value';
 
   return (
     <HeaderBar gap={12}>
@@ -33,10 +33,7 @@ export function CompactHeader({ itemRecords, trailing }: CompactHeaderProps): Re
           {item.title}
         </Text>
         <Text variant="caption" isSecondary numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {joinDetails([
-            item.status !== 'owned' && STATUS_LABELS[item.status],
-            currentValue ? formatMoney(currentValue) : 'No value',
-          ])}
+          {item.status === 'owned' ? valueText : STATUS_LABELS[item.status]}
         </Text>
       </View>
       {trailing}

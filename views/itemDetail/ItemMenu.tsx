@@ -28,10 +28,10 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
       {...visibility}
       title={item.title}
       actions={[
-        { title: 'Edit item', icon: 'create-outline', onPress: onEdit },
+        { title: 'Edit item', icon: 'create-outline', tint: 'blue', onPress: onEdit },
         {
           title: 'Provenance PDF',
-          icon: 'document-text-outline',
+          icon: 'document-text-outline', tint: 'accent',
           trailing: isPlusActive ? null : <PlusBadge />,
           onPress: () =>
             guardByPlan('provenancePdf', () =>
@@ -40,12 +40,12 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         },
         status === 'owned' && {
           title: 'Mark sold',
-          icon: EVENT_APPEARANCES.sold.icon,
+          icon: EVENT_APPEARANCES.sold.icon, tint: 'green',
           onPress: () => navigation.navigate('EventEditor', { itemId, type: 'sold' }),
         },
         {
           title: 'Duplicate',
-          icon: 'copy-outline',
+          icon: 'copy-outline', tint: 'violet',
           onPress: () =>
             guardByPlan('itemLimit', () =>
               navigation.navigate('ItemEditor', { collectionId, duplicateOfItemId: itemId }),
@@ -53,7 +53,7 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         },
         {
           title: 'Add reminder',
-          icon: 'notifications-outline',
+          icon: 'notifications-outline', tint: 'blue',
           onPress: () => navigation.navigate('ReminderEditor', { itemId }),
         },
         status === 'owned' && {
@@ -63,7 +63,7 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         },
         status === 'lost' && {
           title: 'Mark recovered',
-          icon: EVENT_APPEARANCES.recovered.icon,
+          ...EVENT_APPEARANCES.recovered,
           onPress: () => navigation.navigate('EventEditor', { itemId, type: 'recovered' }),
         },
         { title: 'Delete item', icon: 'trash-outline', isDestructive: true, onPress: onDelete },

@@ -2,31 +2,28 @@
 
 import { type ReactElement, useRef, useState } from 'react';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { View, XStack } from 'tamagui';
+import { View } from 'tamagui';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { CloseButton, Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
-import { BottomBar, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { FittedPhoto } from './FittedPhoto';
 import { getPhotoLabel } from './photoLabel';
-import { useGallerySave } from './useGallerySave';
+import { ViewerToolbar } from './ViewerToolbar';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { photoIds, initialIndex } = route.params;
-  const { files, system } = useServices();
+  const { files } = useServices();
   const records = useRecords();
   const galleryRef = useRef<GalleryRefType>(null);
   const [requestedIndex, setRequestedIndex] = useState(initialIndex);
   const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
   const [rotationByPhotoId, setRotationByPhotoId] = useState<Record<string, number>>({});
-  const { savePhoto, isSaving, isPermissionDenied } = useGallerySave();
 
   const photos = photoIds.flatMap((id) => records.photos.getById(id) ?? []);
   const index = Math.min(requestedIndex, photos.length - 1);
@@ -48,6 +45,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
         title={label}
         subtitle={records.items.getById(photo.itemId)?.title}
         leading={<CloseButton />}
+        trailing={<IconButton icon="refresh" label="Rotate" isDisabled={!hasFile} onPress={() => rotatePhoto(photo.id)} />}
       />
       <View
         flex={1}
@@ -75,49 +73,12 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
           )}
         />
       </View>
-      <BottomBar>
-        {isPermissionDenied && (
-          <Banner
-            title="Gallery access is off – open Settings"
-            message="Allow Vitrine to add photos, then save again."
-            icon="images-outline"
-            onPress={system.openSettings}
-          />
-        )}
-        <XStack gap={8} alignItems="center" justifyContent="center">
-          {photos.length > 1 && (
-            <IconButton
-              icon="chevron-back"
-              label="Previous"
-              isDisabled={index === 0}
-              onPress={() => galleryRef.current?.setIndex(index - 1)}
-            />
-          )}
-          <XStack flex={1} columnGap={8} justifyContent="center" flexWrap="wrap">
-            <IconButton
-              icon="refresh"
-              label="Rotate"
-              isDisabled={!hasFile}
-              onPress={() => rotatePhoto(photo.id)}
-            />
-            <Button
-              label="Save to gallery"
-              isCompact
-              isBusy={isSaving}
-              isDisabled={!hasFile}
-              onPress={() => savePhoto(photo.filePath)}
-            />
-          </XStack>
-          {photos.length > 1 && (
-            <IconButton
-              icon="chevron-forward"
-              label="Next"
-              isDisabled={index === photos.length - 1}
-              onPress={() => galleryRef.current?.setIndex(index + 1)}
-            />
-          )}
-        </XStack>
-      </BottomBar>
+      <ViewerToolbar
+        savablePath={hasFile ? photo.filePath : undefined}
+        index={index}
+        photoCount={photos.length}
+        onSelectIndex={(nextIndex) => galleryRef.current?.setIndex(nextIndex)}
+      />
     </Screen>
   );
 }

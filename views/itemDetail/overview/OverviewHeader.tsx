@@ -12,7 +12,8 @@ import { Text } from '../../../components/Text';
 import { useColors } from '../../../hooks/useColors';
 
 const FADE_DURATION_MS = 150;
-const SCRIM_OVERHANG = 36;
+/** The scrim's height, in status bar heights. */
+const SCRIM_HEIGHT_FACTOR = 1.8;
 
 interface OverviewHeaderProps {
   title: string;
@@ -31,12 +32,12 @@ export function OverviewHeader({ title, isOpaque, children }: OverviewHeaderProp
   return (
     <View position="absolute" top={0} left={0} right={0} zIndex={1} pointerEvents="box-none">
       <View style={StyleSheet.absoluteFill} pointerEvents="none">
-        <StatusBarScrim height={insets.top + SCRIM_OVERHANG} color={background} />
+        <StatusBarScrim height={insets.top * SCRIM_HEIGHT_FACTOR} color={background} />
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: background }, fadeStyle]}
         />
       </View>
-      <HeaderBar marginTop={insets.top} pointerEvents={isOpaque ? 'auto' : 'box-none'}>
+      <HeaderBar position="relative" marginTop={insets.top} pointerEvents={isOpaque ? 'auto' : 'box-none'}>
         <BackButton />
         <View flex={1} paddingHorizontal={4} pointerEvents="none" aria-hidden>
           {isOpaque && (

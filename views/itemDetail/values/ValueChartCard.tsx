@@ -12,6 +12,9 @@ import { useFormatter } from '../../../hooks/useAppCore';
 import { formatValueOrigin } from '../valueOrigin';
 import { CARD_PADDING, ValueChart } from './ValueChart';
 
+/** From here a figure could wrap on a small phone, which would move the chart during a drag. */
+const LONG_AMOUNT_CENTS = 1_000_000_000;
+
 interface ValueChartCardProps {
   /** Newest first. */
   values: readonly ValueEntry[];
@@ -28,6 +31,7 @@ export function ValueChartCard({ values, currentValue }: ValueChartCardProps): R
     () => values.filter(({ currency }) => currency === selectedCurrency).reverse(),
     [values, selectedCurrency],
   );
+  const hasLongAmount = chartEntries.some(({ amountCents }) => amountCents >= LONG_AMOUNT_CENTS);
 
   return (
     <Card marginBottom={16} padding={CARD_PADDING} gap={12}>
@@ -35,7 +39,7 @@ export function ValueChartCard({ values, currentValue }: ValueChartCardProps): R
         <Text variant="caption" isSecondary>
           {selectedEntry === currentValue ? 'Current declared value' : 'Earlier declared value'}
         </Text>
-        <LargeAmount money={selectedEntry} />
+        <LargeAmount money={selectedEntry} fontSize={hasLongAmount ? 22 : 28} />
         <Text variant="caption" isSecondary>
           {formatValueOrigin(selectedEntry, formatter)}
         </Text>
