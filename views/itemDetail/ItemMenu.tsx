@@ -1,11 +1,10 @@
 // The actions under Item Detail's More button.
 
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { EVENT_APPEARANCES } from '../../components/appearance';
-import { Badge } from '../../components/Badge';
 import { MenuSheet } from '../../components/MenuSheet';
+import { PlusBadge } from '../../components/PlusBadge';
 import type { SheetVisibility } from '../../components/Sheet';
 import type { Item } from '../../core/records/types';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -31,7 +30,8 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         { title: 'Edit item', icon: 'create-outline', tint: 'blue', onPress: onEdit },
         {
           title: 'Provenance PDF',
-          icon: 'document-text-outline', tint: 'accent',
+          icon: 'document-text-outline',
+          tint: 'accent',
           trailing: isPlusActive ? null : <PlusBadge />,
           onPress: () =>
             guardByPlan('provenancePdf', () =>
@@ -40,12 +40,14 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         },
         status === 'owned' && {
           title: 'Mark sold',
-          icon: EVENT_APPEARANCES.sold.icon, tint: 'green',
+          icon: EVENT_APPEARANCES.sold.icon,
+          tint: 'green',
           onPress: () => navigation.navigate('EventEditor', { itemId, type: 'sold' }),
         },
         {
           title: 'Duplicate',
-          icon: 'copy-outline', tint: 'violet',
+          icon: 'copy-outline',
+          tint: 'violet',
           onPress: () =>
             guardByPlan('itemLimit', () =>
               navigation.navigate('ItemEditor', { collectionId, duplicateOfItemId: itemId }),
@@ -53,7 +55,8 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         },
         {
           title: 'Add reminder',
-          icon: 'notifications-outline', tint: 'blue',
+          icon: 'notifications-outline',
+          tint: 'blue',
           onPress: () => navigation.navigate('ReminderEditor', { itemId }),
         },
         status === 'owned' && {
@@ -69,13 +72,5 @@ export function ItemMenu({ item, onEdit, onDelete, ...visibility }: ItemMenuProp
         { title: 'Delete item', icon: 'trash-outline', isDestructive: true, onPress: onDelete },
       ]}
     />
-  );
-}
-
-function PlusBadge(): ReactElement {
-  return (
-    <View aria-hidden>
-      <Badge label="Plus" tint="accent" />
-    </View>
   );
 }

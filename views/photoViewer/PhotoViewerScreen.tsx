@@ -45,7 +45,14 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
         title={label}
         subtitle={records.items.getById(photo.itemId)?.title}
         leading={<CloseButton />}
-        trailing={<IconButton icon="refresh" label="Rotate" isDisabled={!hasFile} onPress={() => rotatePhoto(photo.id)} />}
+        trailing={
+          <IconButton
+            icon="refresh"
+            label="Rotate"
+            isDisabled={!hasFile}
+            onPress={() => rotatePhoto(photo.id)}
+          />
+        }
       />
       <View
         flex={1}

@@ -87,7 +87,7 @@ function FieldGroup({ title, fields }: { title?: string; fields: Field[] }): Rea
           <Text isSecondary style={{ maxWidth: '100%' }}>
             {label}
           </Text>
-          <Text weight="medium" userSelect="text" style={{ maxWidth: '100%' }}>
+          <Text weight="medium" selectable style={{ maxWidth: '100%' }}>
             {value}
           </Text>
         </XStack>
@@ -107,7 +107,7 @@ function NoteGroup({ title, text, photos = [] }: NoteGroupProps): ReactElement |
   return (
     <Group title={title}>
       <View padding={16} gap={12}>
-        {text ? <Text userSelect="text">{text}</Text> : null}
+        {text ? <Text selectable>{text}</Text> : null}
         {photos.length > 0 && <PhotoGrid photos={photos} thumbnailSize={THUMBNAIL_SIZE} />}
       </View>
     </Group>

@@ -37,7 +37,11 @@ export function OverviewHeader({ title, isOpaque, children }: OverviewHeaderProp
           style={[StyleSheet.absoluteFill, { backgroundColor: background }, fadeStyle]}
         />
       </View>
-      <HeaderBar position="relative" marginTop={insets.top} pointerEvents={isOpaque ? 'auto' : 'box-none'}>
+      <HeaderBar
+        position="relative"
+        marginTop={insets.top}
+        pointerEvents={isOpaque ? 'auto' : 'box-none'}
+      >
         <BackButton />
         <View flex={1} paddingHorizontal={4} pointerEvents="none" aria-hidden>
           {isOpaque && (
