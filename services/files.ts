@@ -29,6 +29,8 @@ export interface Files {
   readBytes(path: FilePath): Promise<Uint8Array>;
   readBase64(path: FilePath): Promise<string>;
   readText(path: FilePath): Promise<string>;
+  /** Blocks JavaScript. It serves the recovery that runs before the first screen. */
+  readTextSync(path: FilePath): string;
   writeBase64(path: FilePath, base64: string): void;
   writeText(path: FilePath, text: string): void;
   openReader(path: FilePath): FileReader;

@@ -11,6 +11,8 @@ export interface ChangeSet {
   settings?: Partial<Settings>;
   /** The photo files to delete once the change set is committed. */
   deletedFilePaths?: FilePath[];
+  /** Marks the commit of "Delete all data", so that a launch can finish its cleanup. */
+  isErasure?: boolean;
 }
 
 /** Combines `changeSets` into one. Of several upserts of one id, the last wins. */

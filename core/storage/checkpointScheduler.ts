@@ -26,7 +26,7 @@ export function startCheckpointScheduler(repository: Repository, system: System)
   scheduleIfOverLimit();
   const unsubscribeFromRecords = repository.records.subscribe(scheduleIfOverLimit);
   const unsubscribeFromLifecycle = system.subscribeToLifecycle((state) => {
-    if (state === 'background' && repository.isCheckpointStale()) attemptCheckpoint();
+    if (state === 'background' && repository.isBackgroundCheckpointDue()) attemptCheckpoint();
   });
 
   return () => {

@@ -29,7 +29,7 @@ export async function commitWithFiles(
   deletePhotoFiles(files, changeSet.deletedFilePaths ?? []);
 }
 
-function deletePhotoFiles(files: Files, photoPaths: readonly FilePath[]): void {
+export function deletePhotoFiles(files: Files, photoPaths: readonly FilePath[]): void {
   for (const photoPath of photoPaths) {
     try {
       files.deleteFile(photoPath);

@@ -34,12 +34,30 @@ export const TABLE_NAMES: readonly TableName[] = [
 /** The rows of every table as plain arrays. */
 export type Dataset = { [Name in TableName]: RowByTableName[Name][] };
 
+export type RowCounts = Record<TableName, number>;
+
 export type Tables = { [Name in TableName]: Table<RowByTableName[Name]> };
 
+export type TableReaders = { readonly [Name in TableName]: TableReader<RowByTableName[Name]> };
+
 /** Each commit publishes a new `Records` object. Its tables always read the latest state. */
-export type Records = { readonly [Name in TableName]: TableReader<RowByTableName[Name]> } & {
-  readonly settings: Settings;
-};
+export type Records = TableReaders & { readonly settings: Settings };
+
+/** Builds a data set from the rows that `getRows` returns for each table. */
+export function createDataset(
+  getRows: <Name extends TableName>(tableName: Name) => readonly RowByTableName[Name][],
+): Dataset {
+  return Object.fromEntries(TABLE_NAMES.map((name) => [name, [...getRows(name)]])) as Dataset;
+}
+
+/** Returns the current rows of `tables`. Later commits do not change the result. */
+export function getDataset(tables: TableReaders): Dataset {
+  return createDataset((tableName) => tables[tableName].getAll());
+}
+
+export function countRows(dataset: Dataset): RowCounts {
+  return Object.fromEntries(TABLE_NAMES.map((name) => [name, dataset[name].length])) as RowCounts;
+}
 
 export function createTables(dataset: Partial<Dataset>): Tables {
   return {

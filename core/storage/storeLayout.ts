@@ -1,4 +1,4 @@
-// Reads the store's documents: the manifest, the settings, one document per table, and the log.
+// Reads and writes the store's documents: the manifest, the settings, one document per table, and the log.
 
 import type { KeyValueStore } from '../../services/keyValueStore';
 import type { Settings } from '../records/types';
@@ -6,8 +6,8 @@ import type { ChangeSet } from './changeSet';
 import { type Dataset, TABLE_NAMES, type TableName } from './records';
 
 export const SCHEMA_VERSION = 1;
-export const MANIFEST_KEY = 'manifest';
-export const SETTINGS_KEY = 'settings';
+const MANIFEST_KEY = 'manifest';
+const SETTINGS_KEY = 'settings';
 const LOG_KEY_PREFIX = 'log.';
 
 export interface Manifest {
@@ -23,17 +23,16 @@ export interface LogEntry {
   characterCount: number;
 }
 
-export interface StoreContents {
+/** The state as of one sequence number. The store's documents hold one, and so does a snapshot. */
+export interface Checkpoint {
   manifest: Manifest;
   settings: Settings;
   dataset: Dataset;
-  /** The entries after `manifest.sequenceNumber`, oldest first. */
-  logEntries: LogEntry[];
 }
 
 export class UnreadableStoreError extends Error {
   constructor(key: string, options?: ErrorOptions) {
-    super(`Store key ${key} is missing or malformed`, options);
+    super(`Store key ${key} is missing, malformed or outdated`, options);
   }
 }
 
@@ -69,22 +68,72 @@ export function isStoreUninitialized(store: KeyValueStore): boolean {
   );
 }
 
-/** Checks only the shape of each document. Validating every record makes launch nine times slower. */
-export function readStore(store: KeyValueStore): StoreContents {
-  const manifest = readDocument<Manifest>(store, MANIFEST_KEY, hasManifestShape);
-  if (manifest.schemaVersion > SCHEMA_VERSION) throw new NewerSchemaError(manifest.schemaVersion);
+export function createManifest(sequenceNumber: number, now: Date): Manifest {
+  return { schemaVersion: SCHEMA_VERSION, sequenceNumber, checkpointedAt: now.toISOString() };
+}
 
+export function readManifest(store: KeyValueStore): Manifest {
+  const manifest = readDocument<Manifest>(store, MANIFEST_KEY, hasManifestShape);
+  assertSupportedSchema(manifest);
+  return manifest;
+}
+
+export function assertSupportedSchema({ schemaVersion }: Manifest): void {
+  if (schemaVersion > SCHEMA_VERSION) throw new NewerSchemaError(schemaVersion);
+}
+
+/** Checks only the shape of each document. Validating every record makes launch nine times slower. */
+export function readCheckpoint(store: KeyValueStore): Checkpoint {
+  const manifest = readManifest(store);
   const dataset = Object.fromEntries(
     TABLE_NAMES.map((name) => [name, readDocument(store, getTableKey(name), Array.isArray)]),
   ) as Dataset;
-  const logEntries = listSequenceNumbers(store)
+  return { manifest, settings: readDocument(store, SETTINGS_KEY, isObject), dataset };
+}
+
+/** Writes the manifest last. A table that is absent from `dataset` keeps its document. */
+export function writeDocuments(
+  store: KeyValueStore,
+  { manifest, settings, dataset }: Omit<Checkpoint, 'dataset'> & { dataset: Partial<Dataset> },
+): void {
+  for (const tableName of TABLE_NAMES) {
+    const rows = dataset[tableName];
+    if (rows) store.setString(getTableKey(tableName), JSON.stringify(rows));
+  }
+  store.setString(SETTINGS_KEY, JSON.stringify(settings));
+  store.setString(MANIFEST_KEY, JSON.stringify(manifest));
+}
+
+export function readLogEntry(store: KeyValueStore, sequenceNumber: number): LogEntry {
+  const key = getLogKey(sequenceNumber);
+  const changeSet = readDocument<ChangeSet>(store, key, isObject);
+  return { sequenceNumber, changeSet, characterCount: store.getString(key)?.length ?? 0 };
+}
+
+/** Returns the entries after `manifest`, oldest first. Throws if their numbers have a gap. */
+export function readLog(store: KeyValueStore, manifest: Manifest): LogEntry[] {
+  return listSequenceNumbers(store)
     .filter((sequenceNumber) => sequenceNumber > manifest.sequenceNumber)
-    .map((sequenceNumber): LogEntry => {
-      const key = getLogKey(sequenceNumber);
-      const changeSet = readDocument<ChangeSet>(store, key, isObject);
-      return { sequenceNumber, changeSet, characterCount: store.getString(key)?.length ?? 0 };
-    });
-  return { manifest, settings: readDocument(store, SETTINGS_KEY, isObject), dataset, logEntries };
+    .map((_, index) => readLogEntry(store, manifest.sequenceNumber + 1 + index));
+}
+
+/** Returns the newest logged change set, even if a checkpoint includes it, or an empty one. */
+export function readLastChangeSet(store: KeyValueStore): ChangeSet {
+  const sequenceNumber = listSequenceNumbers(store).at(-1);
+  return sequenceNumber === undefined ? {} : readLogEntry(store, sequenceNumber).changeSet;
+}
+
+/** Deletes the oldest entry first, so an interruption leaves no gap. */
+export function deleteLog(store: KeyValueStore): void {
+  for (const sequenceNumber of listSequenceNumbers(store)) store.remove(getLogKey(sequenceNumber));
+}
+
+/** Deletes the records' documents and the log. Other keys remain. */
+export function deleteDocuments(store: KeyValueStore): void {
+  for (const key of [MANIFEST_KEY, SETTINGS_KEY, ...TABLE_NAMES.map(getTableKey)]) {
+    store.remove(key);
+  }
+  deleteLog(store);
 }
 
 function readDocument<Document>(
@@ -102,11 +151,11 @@ function readDocument<Document>(
   return value as Document;
 }
 
-function isObject(value: unknown): value is Record<string, unknown> {
+export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
-function hasManifestShape(value: unknown): boolean {
+export function hasManifestShape(value: unknown): boolean {
   return (
     isObject(value) &&
     Number.isInteger(value.schemaVersion) &&

@@ -5,11 +5,8 @@ import type { Dataset } from '../../core/storage/records';
 import { Repository } from '../../core/storage/Repository';
 import type { Services } from '../../services';
 
-export function seedStore(
-  { keyValueStores, clock, system }: Services,
-  dataset: Partial<Dataset>,
-): void {
-  const repository = new Repository(keyValueStores.main, clock, getInitialSettings(system.locale));
+export function seedStore(services: Services, dataset: Partial<Dataset>): void {
+  const repository = new Repository(services, getInitialSettings(services.system.locale));
   repository.commitChangeSet({ upserts: dataset, settings: { onboarded: true } });
   repository.writeCheckpoint();
 }

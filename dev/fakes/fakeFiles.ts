@@ -23,6 +23,10 @@ export function createFakeFiles(disk: FakeDisk): FakeFiles {
     return bytes;
   }
 
+  function readTextSync(path: FilePath): string {
+    return new TextDecoder().decode(getBytes(path));
+  }
+
   function setContent(path: FilePath, bytes: Uint8Array | undefined): void {
     if (bytes) contents.set(path, bytes);
     else contents.delete(path);
@@ -62,7 +66,8 @@ export function createFakeFiles(disk: FakeDisk): FakeFiles {
     ],
     readBytes: async (path) => getBytes(path),
     readBase64: async (path) => fromByteArray(getBytes(path)),
-    readText: async (path) => new TextDecoder().decode(getBytes(path)),
+    readText: async (path) => readTextSync(path),
+    readTextSync,
     writeBase64: (path, base64) => writeBytes(path, toByteArray(base64)),
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
 

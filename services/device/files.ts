@@ -16,6 +16,7 @@ export const deviceFiles: Files = {
   readBytes: (path) => getFile(path).bytes(),
   readBase64: (path) => getFile(path).base64(),
   readText: (path) => getFile(path).text(),
+  readTextSync: (path) => getFile(path).textSync(),
   writeBase64: (path, base64) => createFile(path).write(base64, { encoding: 'base64' }),
   writeText: (path, text) => createFile(path).write(text),
   openReader: (path) => getFile(path).open(FileMode.ReadOnly),

@@ -1,12 +1,10 @@
+// Exports all data as JSON.
+
 import type { ReactElement } from 'react';
 
-import { TabHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { ExportFlow } from './ExportFlow';
 
-export function ExportScreen(): ReactElement {
-  return (
-    <Screen>
-      <TabHeader title="Export" />
-    </Screen>
-  );
+export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElement {
+  return <ExportFlow onClose={() => navigation.goBack()} />;
 }

@@ -1,0 +1,32 @@
+// Opens the store at launch, and recovers it first if it is damaged.
+
+import type { Services } from '../services';
+import { type AppCore, createAppCore, getInitialSettings } from './appCore';
+import { classifyWriteError, StorageFullError } from './storage/diskSpace';
+import { recoverStore } from './storage/recovery';
+import { NewerSchemaError, UnreadableStoreError } from './storage/storeLayout';
+
+export type LaunchFailure = 'unreadableStore' | 'newerSchema' | 'storageFull';
+
+export type LaunchResult = { core: AppCore } | { failure: LaunchFailure };
+
+export function launchCore(services: Services): LaunchResult {
+  try {
+    return { core: openOrRecoverStore(services) };
+  } catch (error) {
+    if (error instanceof NewerSchemaError) return { failure: 'newerSchema' };
+    if (error instanceof UnreadableStoreError) return { failure: 'unreadableStore' };
+    const isDiskFull = classifyWriteError(services.files, error) instanceof StorageFullError;
+    return { failure: isDiskFull ? 'storageFull' : 'unreadableStore' };
+  }
+}
+
+function openOrRecoverStore(services: Services): AppCore {
+  try {
+    return createAppCore(services);
+  } catch (error) {
+    if (!(error instanceof UnreadableStoreError)) throw error;
+    recoverStore(services, getInitialSettings(services.system.locale));
+    return createAppCore(services);
+  }
+}

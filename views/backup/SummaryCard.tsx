@@ -1,0 +1,56 @@
+// The card at the top of an export or import, with a title and a row of counts.
+
+import type { ReactElement } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { Text } from '../../components/Text';
+import type { RowCounts, TableName } from '../../core/storage/records';
+import { useFormatter } from '../../hooks/useAppCore';
+
+const COUNT_LABELS: readonly [tableName: TableName, singular: string][] = [
+  ['collections', 'Collection'],
+  ['items', 'Item'],
+  ['photos', 'Photo'],
+  ['events', 'Event'],
+  ['values', 'Value'],
+  ['reminders', 'Reminder'],
+];
+
+interface SummaryCardProps {
+  title: string;
+  subtitle: string;
+  counts: RowCounts;
+}
+
+export function SummaryCard({ title, subtitle, counts }: SummaryCardProps): ReactElement {
+  const { formatCount, formatInteger } = useFormatter();
+  return (
+    <View padding={16} gap={14} borderRadius="$card" backgroundColor="$accentSubtle">
+      <View gap={2}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text isSecondary>{subtitle}</Text>
+      </View>
+      <XStack flexWrap="wrap" rowGap={12}>
+        {COUNT_LABELS.map(([tableName, label]) => (
+          <View
+            key={tableName}
+            accessible
+            role="group"
+            aria-label={formatCount(counts[tableName], label.toLowerCase())}
+            paddingRight={4}
+            style={{ minWidth: '33%' }}
+          >
+            <Text variant="heading" fontSize={20} lineHeight={26} isTabular>
+              {formatInteger(counts[tableName])}
+            </Text>
+            <Text variant="caption" isSecondary>
+              {counts[tableName] === 1 ? label : `${label}s`}
+            </Text>
+          </View>
+        ))}
+      </XStack>
+    </View>
+  );
+}
