@@ -11,17 +11,19 @@ import {
 } from './totals';
 import type { Item, ValueEntry } from './types';
 
-/** An item as it was last counted, so that it can be subtracted after it changes. */
-interface CountedItem {
-  item: Item;
-  value: ValueEntry | undefined;
-}
-
 interface TotalsCache {
   items: readonly Item[];
   values: readonly ValueEntry[];
-  countedItemById: Map<string, CountedItem>;
+  /** The value counted for the item at the same index of `items`, to be subtracted on a change. */
+  countedValues: (ValueEntry | undefined)[];
   tallyByCollectionId: Map<string, Tally>;
+}
+
+/** The rows from `start` to `previousEnd` were replaced by the rows from `start` to `end`. */
+interface ChangedRange {
+  start: number;
+  previousEnd: number;
+  end: number;
 }
 
 const cacheByItemTable = new WeakMap<Records['items'], TotalsCache>();
@@ -39,38 +41,47 @@ export function getOverallTotals(records: Records): Totals {
 }
 
 function getCurrentCache(records: Records): TotalsCache {
-  const cache = cacheByItemTable.get(records.items) ?? createCache(records);
-  const items = records.items.getAll();
-  const values = records.values.getAll();
-  const changedItemIds = new Set([
-    ...getChangedRows(cache.items, items).map(({ id }) => id),
-    ...getChangedRows(cache.values, values).map(({ itemId }) => itemId),
-  ]);
-  for (const itemId of changedItemIds) {
-    subtractItem(cache, itemId);
-    const item = records.items.getById(itemId);
-    if (item) addItem(cache, records, item);
+  let cache = cacheByItemTable.get(records.items);
+  if (!cache) {
+    const values = records.values.getAll();
+    cache = { items: [], values, countedValues: [], tallyByCollectionId: new Map() };
+    cacheByItemTable.set(records.items, cache);
   }
+  recountChangedItems(cache, records);
+  recountRevaluedItems(cache, records);
+  return cache;
+}
+
+function recountChangedItems(cache: TotalsCache, records: Records): void {
+  const items = records.items.getAll();
+  if (items === cache.items) return;
+  const { start, previousEnd, end } = getChangedRange(cache.items, items);
+  cache.items
+    .slice(start, previousEnd)
+    .forEach((item, offset) => subtractItem(cache, item, start + offset));
+  const addedValues = items.slice(start, end).map((item) => addItem(cache, records, item));
+  cache.countedValues = cache.countedValues
+    .slice(0, start)
+    .concat(addedValues, cache.countedValues.slice(previousEnd));
   cache.items = items;
+}
+
+function recountRevaluedItems(cache: TotalsCache, records: Records): void {
+  const values = records.values.getAll();
+  if (values === cache.values) return;
+  const { start, previousEnd, end } = getChangedRange(cache.values, values);
+  const changedValues = cache.values.slice(start, previousEnd).concat(values.slice(start, end));
+  const itemIds = new Set(changedValues.map(({ itemId }) => itemId));
+  cache.items.forEach((item, index) => {
+    if (!itemIds.has(item.id)) return;
+    subtractItem(cache, item, index);
+    cache.countedValues[index] = addItem(cache, records, item);
+  });
   cache.values = values;
-  return cache;
 }
 
-function createCache(records: Records): TotalsCache {
-  const cache: TotalsCache = {
-    items: records.items.getAll(),
-    values: records.values.getAll(),
-    countedItemById: new Map(),
-    tallyByCollectionId: new Map(),
-  };
-  for (const item of cache.items) addItem(cache, records, item);
-  cacheByItemTable.set(records.items, cache);
-  return cache;
-}
-
-/** Returns the rows of both arrays that lie between their common prefix and common suffix. */
-function getChangedRows<Row>(previousRows: readonly Row[], rows: readonly Row[]): Row[] {
-  if (previousRows === rows) return [];
+/** Excludes the common prefix and suffix. Rows are immutable, so identity means equality. */
+function getChangedRange<Row>(previousRows: readonly Row[], rows: readonly Row[]): ChangedRange {
   let start = 0;
   let previousEnd = previousRows.length;
   let end = rows.length;
@@ -79,20 +90,18 @@ function getChangedRows<Row>(previousRows: readonly Row[], rows: readonly Row[])
     previousEnd -= 1;
     end -= 1;
   }
-  return previousRows.slice(start, previousEnd).concat(rows.slice(start, end));
+  return { start, previousEnd, end };
 }
 
-function addItem(cache: TotalsCache, records: Records, item: Item): void {
+/** Returns the value that it counted. */
+function addItem(cache: TotalsCache, records: Records, item: Item): ValueEntry | undefined {
   const value = getItemValue(records, item.id);
   addToTally(getTally(cache, item.collectionId), item.status, value, 1);
-  cache.countedItemById.set(item.id, { item, value });
+  return value;
 }
 
-function subtractItem(cache: TotalsCache, itemId: string): void {
-  const counted = cache.countedItemById.get(itemId);
-  if (!counted) return;
-  addToTally(getTally(cache, counted.item.collectionId), counted.item.status, counted.value, -1);
-  cache.countedItemById.delete(itemId);
+function subtractItem(cache: TotalsCache, item: Item, index: number): void {
+  addToTally(getTally(cache, item.collectionId), item.status, cache.countedValues[index], -1);
 }
 
 function getTally({ tallyByCollectionId }: TotalsCache, collectionId: string): Tally {

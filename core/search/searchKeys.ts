@@ -31,7 +31,7 @@ interface CacheEntry {
 }
 
 /** The number of keys to create between two frames. */
-export const KEY_BATCH_SIZE = 200;
+const BATCH_SIZE_BY_SCOPE: Record<SearchScope, number> = { titleAndSerial: 2000, allFields: 200 };
 
 // A commit replaces a changed item and its arrays of events and values, so identity detects edits.
 const CACHE_BY_SCOPE: Record<SearchScope, WeakMap<Item, CacheEntry>> = {
@@ -43,14 +43,14 @@ export function normalizeSerialNumber(text: string): string {
   return normalizeForSearch(text).replace(/[ \u2010-\u2015\u2212-]/g, '');
 }
 
-/** Returns one key per item, or undefined if more than `KEY_BATCH_SIZE` of them are not cached. */
+/** Returns one key per item, or undefined if more than one batch of them is not cached. */
 export function getReadySearchKeys(source: SearchSource): SearchKey[] | undefined {
   const keys: SearchKey[] = [];
   let createdCount = 0;
   for (const item of source.items) {
     const cachedKey = getCachedKey(source, item);
     if (!cachedKey) createdCount += 1;
-    if (createdCount > KEY_BATCH_SIZE) return undefined;
+    if (createdCount > BATCH_SIZE_BY_SCOPE[source.scope]) return undefined;
     keys.push(cachedKey ?? createKey(source, item));
   }
   return keys;
@@ -66,7 +66,7 @@ export async function loadSearchKeys(
   for (const item of source.items) {
     const cachedKey = getCachedKey(source, item);
     if (!cachedKey) {
-      if (createdCount % KEY_BATCH_SIZE === 0) await yieldToEventLoop();
+      if (createdCount % BATCH_SIZE_BY_SCOPE[source.scope] === 0) await yieldToEventLoop();
       throwIfAborted(signal);
       createdCount += 1;
     }

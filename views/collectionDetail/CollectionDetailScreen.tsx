@@ -119,7 +119,7 @@ function ListHeader({
 }): ReactElement {
   return (
     <>
-      <View paddingHorizontal="$screen" paddingBottom={14}>
+      <View paddingHorizontal="$screen" paddingTop={4} paddingBottom={14}>
         <CollectionSummary collection={collection} />
       </View>
       <QueryControls query={query} />

@@ -57,7 +57,7 @@ function Confirmation({ collection, itemCount, onConfirm }: ConfirmationProps): 
         />
       </Group>
       <Button
-        label="Delete collection"
+        label="Delete permanently"
         variant="destructive"
         icon="trash-outline"
         isDisabled={!isNameTyped}

@@ -79,7 +79,7 @@ export function CollectionsScreen(): ReactElement {
 function ListHeader(): ReactElement {
   const formatter = useFormatter();
   const totals = getOverallTotals(useRecords());
-  const fontSize = totals.amounts.length > 3 ? 20 : 26;
+  const fontSize = totals.amounts.length > 2 ? 21 : 26;
 
   return (
     <View gap={14}>

@@ -81,7 +81,7 @@ function IncompleteItemList({
     <View paddingTop={4} paddingBottom={4} gap={6}>
       <View paddingHorizontal="$screen" gap={2}>
         <Text variant="title">
-          {formatInteger(incompleteItems.length)} of {formatCount(ownedCount, 'item')}
+          {formatInteger(incompleteItems.length)} of {formatCount(ownedCount, 'item')} incomplete
         </Text>
         <Text isSecondary>Tap a missing record to add it. Sold and lost items are left out.</Text>
       </View>

@@ -1,0 +1,44 @@
+import { buildItem, buildValueEntry } from '../../dev/data/builders';
+import { buildRecords } from '../../dev/data/buildRecords';
+import { type ItemSort, sortItems } from './itemOrder';
+import type { Item, ValueEntry } from './types';
+
+function getSortedTitles(sort: ItemSort, items: Item[], values: ValueEntry[] = []) {
+  return sortItems(buildRecords({ items, values }), items, sort).map(({ title }) => title);
+}
+
+test('sorts titles naturally, ignoring case and accents', () => {
+  const items = ['Lot 10', 'fob', 'Lot 2', 'Émail'].map((title) => buildItem({ title }));
+
+  expect(getSortedTitles('title', items)).toEqual(['Émail', 'fob', 'Lot 2', 'Lot 10']);
+});
+
+test('sorts values by currency, default first, then highest first, with no value last', () => {
+  const items = ['None', 'Euro', 'Zero', 'Dollar'].map((title) => buildItem({ title }));
+  const values = [
+    buildValueEntry({ itemId: items[1].id, amountCents: 900_000, currency: 'EUR' }),
+    buildValueEntry({ itemId: items[2].id, amountCents: 0, currency: 'USD' }),
+    buildValueEntry({ itemId: items[3].id, amountCents: 100, currency: 'USD' }),
+  ];
+
+  expect(getSortedTitles('value', items, values)).toEqual(['Dollar', 'Zero', 'Euro', 'None']);
+});
+
+test('sorts acquisition dates newest first, with no date last', () => {
+  const items = [null, '2019', '2021-03-04', '2019-05'].map((acquiredOn) =>
+    buildItem({ title: acquiredOn ?? 'None', acquiredOn }),
+  );
+
+  expect(getSortedTitles('acquisitionDate', items)).toEqual([
+    '2021-03-04',
+    '2019-05',
+    '2019',
+    'None',
+  ]);
+});
+
+test.each(['value', 'acquisitionDate'] as const)('the title breaks a tie in %s', (sort) => {
+  const items = [buildItem({ title: 'B' }), buildItem({ title: 'A' })];
+
+  expect(getSortedTitles(sort, items)).toEqual(['A', 'B']);
+});
