@@ -76,7 +76,6 @@ describe('Android', () => {
     const expectedNames = [
       'ACCESS_NETWORK_STATE',
       'CAMERA',
-      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
