@@ -24,7 +24,13 @@ export const tamaguiConfig = createTamagui({
     radius: { true: 16, small: 8, tile: 12, card: 16, sheet: 24, full: 999 },
     zIndex: { true: 0 },
   }),
-  settings: { defaultFont: 'body', allowedStyleValues: 'strict', disableSSR: true },
+  settings: {
+    defaultFont: 'body',
+    allowedStyleValues: 'strict',
+    disableSSR: true,
+    // React Native positions views relatively, and the browser preview must match.
+    defaultPosition: 'relative',
+  },
 });
 
 type VitrineConfig = typeof tamaguiConfig;

@@ -36,6 +36,8 @@ export function MenuSheet({ title, actions, isOpen, onClose }: MenuSheetProps): 
               {...rowProps}
               trailing={trailing}
               onPress={() => {
+                // A closing sheet still receives taps during its transition.
+                if (!isOpen) return;
                 onClose();
                 onPress();
               }}

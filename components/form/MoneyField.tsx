@@ -6,8 +6,8 @@ import { formatWithMask } from 'react-native-mask-input';
 import { View } from 'tamagui';
 
 import type { MoneyInput } from '../../core/records/inputSchemas';
+import { normalizeMoneyInput } from '../../core/records/normalizeMoneyInput';
 import { useFormatter } from '../../hooks/useAppCore';
-import { formatAmountInput, parseAmount } from '../../utils/amounts';
 import { Chip } from '../Chip';
 import { CurrencySheet } from '../CurrencySheet';
 import type { FieldProps } from './FieldFrame';
@@ -30,15 +30,8 @@ export function MoneyField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const { amountText, currency }: MoneyInput = value;
 
-  // Shows how the text was read, and adopts a currency that pasted text names.
   function normalizeInput(): void {
-    const parsed = parseAmount(amountText, decimalSeparator);
-    if (parsed.isValid) {
-      onChange({
-        amountText: formatAmountInput(parsed.amountCents, decimalSeparator),
-        currency: parsed.currency ?? currency,
-      });
-    }
+    onChange(normalizeMoneyInput(value, decimalSeparator));
     onBlur();
   }
 
