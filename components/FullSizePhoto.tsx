@@ -13,11 +13,11 @@ interface FullSizePhotoProps {
   photoPath: FilePath;
   width: number;
   height: number;
-  /** Keeps every pixel in memory. Otherwise the photo is decoded at its displayed size. */
+  /** Shows the photo whole and keeps every pixel. Otherwise it is cropped and downscaled to fit. */
   isZoomable?: boolean;
 }
 
-/** The photo fills its size and is cropped. The view around it carries the accessible name. */
+/** The image is decorative: the view around it carries the accessible name. */
 export function FullSizePhoto({
   photoPath,
   width,
@@ -49,7 +49,7 @@ export function FullSizePhoto({
     <View aria-hidden>
       <Image
         source={files.getUri(photoPath)}
-        contentFit="cover"
+        contentFit={isZoomable ? 'contain' : 'cover'}
         cachePolicy="memory"
         allowDownscaling={!isZoomable}
         onError={() => setUnreadablePath(photoPath)}

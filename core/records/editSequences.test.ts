@@ -7,6 +7,7 @@ import { createTestCore } from '../../dev/testing/createTestCore';
 import { getModelStatus, getModelTotals, type ModelItem } from '../../dev/testing/recordModel';
 import type { Money } from '../../utils/formatter';
 import { type AppCore, createAppCore } from '../appCore';
+import { getUserMessage } from '../errors';
 import { deleteEvent, getLinkedValue, SaleBeforeAcquisitionError, saveEvent } from './events';
 import { deleteItems, saveItem } from './items';
 import { getTotals } from './totals';
@@ -161,7 +162,7 @@ async function applyEventSave({ core }: TestState, edit: Edit, item: ModelItem) 
     await expect(commit).rejects.toThrow(SaleBeforeAcquisitionError);
     return;
   }
-  await commit;
+  if (await isRefusedForRecoveryOrder(commit)) return;
 
   item.events.set(id, { type, date });
   if (type !== 'appraised' || !appraisedValue) {
@@ -186,6 +187,17 @@ async function applyEventDeletion({ core }: TestState, edit: Edit, item: ModelIt
 async function applyRelaunch(state: TestState, edit: Edit) {
   if (edit.hasOption) await state.core.repository.writeCheckpoint();
   state.core = createAppCore(state.core.services);
+}
+
+/** The model leaves this rule to the operation, and checks that a refusal changes nothing. */
+async function isRefusedForRecoveryOrder(commit: Promise<void>) {
+  try {
+    await commit;
+    return false;
+  } catch (error) {
+    expect(getUserMessage(error)).toMatch(/dated (before the loss|after its recovery)/);
+    return true;
+  }
 }
 
 function detachModelValue(item: ModelItem, eventId: string, options: { keepsValue: boolean }) {
