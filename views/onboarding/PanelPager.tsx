@@ -1,6 +1,6 @@
 // Shows the introduction's panels as pages that the user swipes.
 
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -27,11 +27,14 @@ export function PanelPager({ panelIndex, onChangePanel }: PanelPagerProps): Reac
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrolledIndexRef = useRef(0);
+  const scrolledIndexRef = useRef(panelIndex);
+  // A native scroll view ignores `scrollTo` before its first layout.
+  const [initialOffset] = useState({ x: panelIndex * width, y: 0 });
   useAnnouncement(PANELS[panelIndex]?.title);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: panelIndex * width, animated: !isMotionReduced });
+    const animated = !isMotionReduced && panelIndex !== scrolledIndexRef.current;
+    scrollViewRef.current?.scrollTo({ x: panelIndex * width, animated });
   }, [panelIndex, width, isMotionReduced]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -50,6 +53,7 @@ export function PanelPager({ panelIndex, onChangePanel }: PanelPagerProps): Reac
       testID="onboarding-pager"
       horizontal
       pagingEnabled
+      contentOffset={initialOffset}
       bounces={false}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
