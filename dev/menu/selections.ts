@@ -2,8 +2,7 @@
 
 import { z } from 'zod';
 
-import { createAppCore, getInitialSettings } from '../../core/appCore';
-import { eraseAllData } from '../../core/storage/erasure';
+import { createAppCore } from '../../core/appCore';
 import type { Services } from '../../services';
 import type { Billing } from '../../services/billing';
 import { DATASET_NAMES, type DatasetName, loadDataset } from '../data/loadDataset';
@@ -49,10 +48,6 @@ export async function loadPendingDataset(services: Services): Promise<void> {
   // The key goes first, so that a failed load does not fail every later launch.
   store.remove(PENDING_DATASET_KEY);
 
-  const { preferences, repository } = createAppCore(services);
-  eraseAllData(
-    { files: services.files, preferences, repository },
-    getInitialSettings(services.system.locale),
-  );
+  await createAppCore(services).deleteAllData();
   await loadDataset(services, datasetName);
 }
