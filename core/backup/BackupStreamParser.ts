@@ -31,11 +31,15 @@ export class BackupStreamParser {
   private depth = 0;
   private hasStarted = false;
   private lastTopLevelText: unknown;
+  private lastTokenOffset = 0;
   private pendingTokenCount = 0;
   private pendingByteCount = 0;
 
   constructor() {
-    this.parser.onToken = ({ token, value }) => this.checkToken(token, value);
+    this.parser.onToken = ({ token, value, offset }) => {
+      this.lastTokenOffset = offset;
+      this.checkToken(token, value);
+    };
     this.parser.onValue = ({ key, value, stack }) => {
       this.pendingTokenCount = 0;
       this.pendingByteCount = 0;
@@ -54,7 +58,7 @@ export class BackupStreamParser {
       if (error instanceof BackupFileError) throw error;
       throw new BackupFileError(
         this.hasStarted
-          ? 'The file is damaged: it is not valid JSON in UTF-8.'
+          ? `The file is damaged: it is not valid JSON in UTF-8 after byte ${this.lastTokenOffset}.`
           : 'This is not a JSON file in UTF-8. Choose a file made with “Export all data”.',
       );
     }

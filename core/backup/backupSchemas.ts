@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { PHOTO_KINDS, REMINDER_STATUSES } from '../../constants/enums';
 import { AMOUNT_ERROR_MESSAGES, convertToMajorUnits } from '../../utils/amounts';
+import { DATE_ERROR_MESSAGES } from '../../utils/dateParsing';
 import {
   amountCentsSchema,
   calendarDateSchema,
@@ -15,7 +16,6 @@ import {
 } from '../records/schemas';
 import { MAX_PART_COUNT, MAX_PHOTO_BYTE_COUNT } from './limits';
 
-const BASE64_FOREIGN_CHARACTER = /[^A-Za-z0-9+/]/;
 const LOCAL_TIME_MESSAGE = 'Expected a local time such as 2027-02-01T09:00:00';
 
 const TYPE_LABELS: Record<string, string> = {
@@ -29,9 +29,14 @@ const TYPE_LABELS: Record<string, string> = {
 const idSchema = z.string().regex(/^[!-~]{1,100}$/, 'Expected an id such as a UUID');
 const optionalIdSchema = idSchema.nullable().default(null);
 
+/** Other tools write a space before the time, or an offset without its colon. */
+const timeTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
+
 /** Stored timestamps are compared as text, so all take one form. */
-const timestampSchema = z.iso
-  .datetime({ offset: true, error: 'Expected a time such as 2027-01-04T18:30:00Z' })
+const timestampSchema = timeTextSchema
+  .pipe(z.iso.datetime({ offset: true, error: 'Expected a time such as 2027-01-04T18:30:00Z' }))
   .transform((text) => new Date(text).toISOString());
 
 const amountSchema = z
@@ -99,8 +104,8 @@ export const RECORD_SCHEMAS = {
   reminders: reminderFieldsSchema
     .extend({
       ...baseShape,
-      dueAt: z.iso
-        .datetime({ local: true, error: LOCAL_TIME_MESSAGE })
+      dueAt: timeTextSchema
+        .pipe(z.iso.datetime({ local: true, error: LOCAL_TIME_MESSAGE }))
         .refine((text) => !text.endsWith('Z'), LOCAL_TIME_MESSAGE),
       status: z.enum(REMINDER_STATUSES),
       recurrenceStartDate: calendarDateSchema.optional(),
@@ -155,11 +160,20 @@ function describeIssue(issue: z.core.$ZodIssue): string {
   if (issue.input === undefined) return 'It is missing';
   if (issue.code === 'invalid_value') return `Expected one of ${issue.values.join(', ')}`;
   if (issue.code === 'invalid_type') return `Expected ${TYPE_LABELS[issue.expected] ?? 'a record'}`;
+  // The forms' message offers spellings that only a date input accepts.
+  if (issue.message === DATE_ERROR_MESSAGES.malformed) {
+    return 'Expected a date such as 2019-03-04, 2019-03 or 2019';
+  }
   return issue.message;
 }
 
+/** `atob` runs natively, whereas Hermes interprets a regular expression. */
 function isPaddedBase64(text: string): boolean {
-  if (text === '' || text.length % 4 !== 0) return false;
-  const paddingIndex = text.search(BASE64_FOREIGN_CHARACTER);
-  return paddingIndex === -1 || ['=', '=='].includes(text.slice(paddingIndex));
+  const paddingLength = Number(text.endsWith('=')) + Number(text.endsWith('=='));
+  try {
+    // `atob` tolerates white space and absent padding, both of which change the length.
+    return text !== '' && atob(text).length === (text.length / 4) * 3 - paddingLength;
+  } catch {
+    return false;
+  }
 }

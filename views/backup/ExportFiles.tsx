@@ -59,16 +59,17 @@ export function ExportFiles({ result, onConfirmed }: ExportFilesProps): ReactEle
             tint="accent"
             icon="image-outline"
             title={`${formatCount(missingPhotoCount, 'photo')} couldn’t be included`}
-            message="Vitrine couldn’t find the picture on this phone. Everything else is in the export."
+            message="Missing or unreadable on this phone. Everything else is in the export."
           />
         )}
+        <Banner
+          icon="lock-open-outline"
+          title={isSplit ? 'These files are not encrypted' : 'This file is not encrypted'}
+          message="Anyone who gets a copy can see your photos, serial numbers and values."
+        />
         <Group
-          title={
-            isSplit
-              ? `Save all ${parts.length} parts away from this phone`
-              : 'Save it away from this phone'
-          }
-          footnote="Choose a computer, a drive or a cloud storage you trust. A copy that stays on this phone is lost with it."
+          title={isSplit ? 'Save every part away from this phone' : 'Save it away from this phone'}
+          footnote="Choose a computer, a drive or cloud storage you trust. A copy that stays on this phone is lost with it."
         >
           {parts.map((part, index) => (
             <PartRow
@@ -80,16 +81,11 @@ export function ExportFiles({ result, onConfirmed }: ExportFilesProps): ReactEle
             />
           ))}
         </Group>
-        <Banner
-          icon="lock-open-outline"
-          title={isSplit ? 'These files are not encrypted' : 'This file is not encrypted'}
-          message="Anyone who gets a copy can see your photos, serial numbers and values."
-        />
       </ScreenScrollView>
       {isEveryPartShared && (
         <BottomBar background="surface">
           <Text variant="caption" isSecondary textAlign="center">
-            Vitrine can’t see whether sharing finished. Check, then confirm.
+            Vitrine can’t tell if it arrived. Check, then confirm.
           </Text>
           <Button
             label={isSplit ? 'I’ve saved every part' : 'I’ve saved it elsewhere'}

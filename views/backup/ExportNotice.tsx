@@ -20,7 +20,7 @@ import { getLocalNoon } from '../../utils/calendarDates';
 import { useExportHistory } from './useExportHistory';
 
 const MESSAGES: Record<ExportNoticeReason, string> = {
-  largeImport: 'You’ve added a lot that isn’t in an export yet.',
+  largeImport: 'Many new items aren’t in an export yet.',
   overdueChanges: `Changes from over ${EXPORT_INTERVAL_DAYS} days ago are only on this phone.`,
 };
 

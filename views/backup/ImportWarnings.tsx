@@ -39,7 +39,7 @@ export function ImportWarnings({
   } else if (unavailablePhotoCount > 0) {
     warnings.push({
       title: `${unavailablePhotos} can’t be restored`,
-      message: 'The picture was already missing when the export was made.',
+      message: 'Already missing when the export was made. Everything else imports.',
     });
   }
   if (foreignFileNames.length > 0) {
