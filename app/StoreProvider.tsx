@@ -1,11 +1,10 @@
 // Opens or recovers the store, and starts the work that runs beside the screens.
 
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { AppCore } from '../core/appCore';
 import { launchCore } from '../core/launch';
 import { startCheckpointScheduler } from '../core/storage/checkpointScheduler';
-import { startTemporaryFileCleanup } from '../core/storage/temporaryFiles';
 import { AppCoreContext } from '../hooks/useAppCore';
 import { useServices } from '../hooks/useServices';
 import { ErrorBoundary } from '../views/recovery/ErrorBoundary';
@@ -15,9 +14,6 @@ import { RecoveryReportGate } from '../views/recovery/RecoveryReportGate';
 export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
   const [launch, setLaunch] = useState(() => launchCore(services));
-
-  // A layout effect runs before the screens' effects, which can create temporary files.
-  useLayoutEffect(() => startTemporaryFileCleanup(services.files), [services]);
 
   function retryLaunch(): boolean {
     const nextLaunch = launchCore(services);

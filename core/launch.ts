@@ -1,16 +1,18 @@
-// Opens the store at launch, and recovers it first if it is damaged.
+// Deletes temporary files and opens the store, which it first recovers if it is damaged.
 
 import type { Services } from '../services';
 import { type AppCore, createAppCore, getInitialSettings } from './appCore';
 import { classifyWriteError, StorageFullError } from './storage/diskSpace';
 import { recoverStore } from './storage/recovery';
 import { NewerSchemaError, UnreadableStoreError } from './storage/storeLayout';
+import { deleteTemporaryFiles } from './storage/temporaryFiles';
 
 export type LaunchFailure = 'unreadableStore' | 'newerSchema' | 'storageFull';
 
 export type LaunchResult = { core: AppCore } | { failure: LaunchFailure };
 
 export function launchCore(services: Services): LaunchResult {
+  deleteTemporaryFiles(services.files);
   try {
     return { core: openOrRecoverStore(services) };
   } catch (error) {

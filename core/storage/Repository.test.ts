@@ -19,10 +19,10 @@ const stepArbitrary = fc.oneof(
     title: fc.string({ unit: 'grapheme' }),
   }),
   fc.record({ kind: fc.constant('delete' as const), id: fc.constantFrom('a', 'b', 'c', 'd') }),
-  fc.record({ kind: fc.constantFrom('checkpoint' as const, 'relaunch' as const) }),
+  fc.record({ kind: fc.constantFrom('checkpoint' as const, 'relaunch' as const, 'read' as const) }),
 );
 
-test('matches a map after any sequence of commits, checkpoints and relaunches', () => {
+test('matches a map after any sequence of commits, reads, checkpoints and relaunches', () => {
   fc.assert(
     fc.property(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), (steps) => {
       const services = createTestServices({ dataset: {} });
@@ -39,6 +39,8 @@ test('matches a map after any sequence of commits, checkpoints and relaunches', 
           expectedItems.delete(item.id);
         } else if (kind === 'checkpoint') {
           repository.writeCheckpoint();
+        } else if (kind === 'read') {
+          repository.records.getValue().items.getByParent('x');
         } else {
           ({ repository } = createAppCore(services));
         }

@@ -18,27 +18,14 @@ type RowChanges<Row> = Map<string, Row | null>;
 
 export class Table<Row extends BaseRecord> implements TableReader<Row> {
   private readonly getParentId: (row: Row) => string | null;
-  private readonly rowsByParentId = new Map<string | null, Row[]>();
   private allRows: readonly Row[] | undefined;
-  /** Built on first use, since launch reads the large tables only by parent. */
+  // Each index is built on first use, since launch needs only a few of them.
   private idIndex: Map<string, Row> | undefined;
+  private parentIndex: Map<string | null, Row[]> | undefined;
 
   constructor(rows: readonly Row[], getParentId: (row: Row) => string | null) {
     this.getParentId = getParentId;
     this.allRows = rows;
-
-    // Siblings are mostly adjacent, so the previous row's group usually saves a lookup.
-    let siblings: Row[] | undefined;
-    let siblingsParentId: string | null = null;
-    for (const row of rows) {
-      const parentId = getParentId(row);
-      if (!siblings || parentId !== siblingsParentId) {
-        siblings = this.rowsByParentId.get(parentId) ?? [];
-        siblingsParentId = parentId;
-        this.rowsByParentId.set(parentId, siblings);
-      }
-      siblings.push(row);
-    }
   }
 
   get rowCount(): number {
@@ -55,7 +42,7 @@ export class Table<Row extends BaseRecord> implements TableReader<Row> {
   }
 
   getByParent(parentId: string): readonly Row[] {
-    return this.rowsByParentId.get(parentId) ?? NO_ROWS;
+    return this.getParentIndex().get(parentId) ?? NO_ROWS;
   }
 
   /** Applies `upserts`, then `deletedIds`. Applying the same changes again changes nothing. */
@@ -79,7 +66,9 @@ export class Table<Row extends BaseRecord> implements TableReader<Row> {
       if (storedRow) recordChange(storedRow, null);
       rowsById.delete(id);
     }
-    for (const [parentId, changes] of changesByParentId) this.updateSiblings(parentId, changes);
+    if (this.parentIndex) {
+      for (const [parentId, changes] of changesByParentId) this.updateSiblings(parentId, changes);
+    }
     this.allRows = undefined;
   }
 
@@ -91,17 +80,45 @@ export class Table<Row extends BaseRecord> implements TableReader<Row> {
     return this.idIndex;
   }
 
+  private getParentIndex(): Map<string | null, Row[]> {
+    this.parentIndex ??= groupByParent(this.getAll(), this.getParentId);
+    return this.parentIndex;
+  }
+
   /** Replaces and removes changed rows in place, and appends the new ones. */
   private updateSiblings(parentId: string | null, changes: RowChanges<Row>): void {
+    const rowsByParentId = this.getParentIndex();
     const siblings: Row[] = [];
-    for (const storedRow of this.rowsByParentId.get(parentId) ?? []) {
+    for (const storedRow of rowsByParentId.get(parentId) ?? []) {
       const newState = changes.get(storedRow.id);
       if (newState !== undefined) changes.delete(storedRow.id);
       if (newState !== null) siblings.push(newState ?? storedRow);
     }
     for (const addedRow of changes.values()) if (addedRow) siblings.push(addedRow);
 
-    if (siblings.length > 0) this.rowsByParentId.set(parentId, siblings);
-    else this.rowsByParentId.delete(parentId);
+    if (siblings.length > 0) rowsByParentId.set(parentId, siblings);
+    else rowsByParentId.delete(parentId);
   }
+}
+
+function groupByParent<Row>(
+  rows: readonly Row[],
+  getParentId: (row: Row) => string | null,
+): Map<string | null, Row[]> {
+  const rowsByParentId = new Map<string | null, Row[]>();
+  // Siblings are mostly adjacent, so the previous row's group usually saves a lookup.
+  let siblings: Row[] | undefined;
+  let siblingsParentId: string | null = null;
+  // An index loop is faster than an iterator without a JIT compiler.
+  for (let index = 0; index < rows.length; index += 1) {
+    const row = rows[index] as Row;
+    const parentId = getParentId(row);
+    if (!siblings || parentId !== siblingsParentId) {
+      siblings = rowsByParentId.get(parentId) ?? [];
+      siblingsParentId = parentId;
+      rowsByParentId.set(parentId, siblings);
+    }
+    siblings.push(row);
+  }
+  return rowsByParentId;
 }
