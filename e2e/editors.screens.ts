@@ -55,7 +55,7 @@ defineTour('Item Editor, camera', async (app, captureScreen) => {
   await app.page.evaluate(() => (window.vitrineFakes.camera.isPermissionGranted = true));
   await app.pressControl('Add photos');
   await app.pressControl('Take photo');
-  await app.page.getByRole('dialog', { name: 'Camera' }).getByLabel('Take photo').click();
+  await app.pressControl('Shutter');
   await captureScreen('item-editor-camera');
   await app.pressControl('Done');
 

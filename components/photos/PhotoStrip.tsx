@@ -123,14 +123,8 @@ function AddTile({
       ]}
     >
       <Icon name={icon} size={26} />
-      <Text
-        variant="caption"
-        weight="semibold"
-        lineHeight={16}
-        textAlign="center"
-        maxFontSizeMultiplier={1.15}
-      >
-        {addLabel}
+      <Text variant="caption" weight="semibold" textAlign="center" maxFontSizeMultiplier={1.4}>
+        {kind === 'item' ? addLabel : 'Add'}
       </Text>
     </Touchable>
   );

@@ -151,7 +151,7 @@ export class PhotoAttachments {
     );
   }
 
-  /** Runs in the queue, because the picker copies or downloads its files after it has closed. */
+  /** The queue waits for the pick, since the picker copies its files after it has closed. */
   private async runPicker(kind: PhotoKind, getPhotos: () => Promise<PickedPhoto[]>): Promise<void> {
     if (this.pickerKind.getValue() !== null) return;
     this.clearFailures(kind);

@@ -73,7 +73,7 @@ export function deleteItems(context: OperationContext, itemIds: readonly string[
 export function hasAcquiredEventDetails(records: Records, itemId: string): boolean {
   const event = records.events.getById(records.items.getById(itemId)?.acquiredEventId);
   if (!event) return false;
-  return Boolean(event.notes ?? event.location) || getEventDocuments(records, event).length > 0;
+  return Boolean(event.notes || event.location) || getEventDocuments(records, event).length > 0;
 }
 
 /** Creates, updates or deletes the event that mirrors the item's acquisition date and source. */

@@ -1,20 +1,15 @@
 // Opens the Item Editor and the Event Editor as a user does, and supplies them with photos.
 
+import { ScrollView } from 'react-native';
+
 import type { Dataset } from '../../core/storage/records';
-import type { Item } from '../../core/records/types';
-import { buildCollection, buildItem, DEFAULT_ITEM_ID } from '../data/builders';
+import { buildCollection } from '../data/builders';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { createFakeJpeg } from '../fakes/fakeImages';
+import { selectImages } from './editorFixtures';
 import { pressControl, renderApp } from './renderApp';
 
-/** Returns the default collection with the default item, and `otherRecords`. */
-export function buildItemDataset(
-  itemFields: Partial<Item> = {},
-  otherRecords: Partial<Dataset> = {},
-): Partial<Dataset> {
-  const items = [buildItem({ id: DEFAULT_ITEM_ID, ...itemFields })];
-  return { collections: [buildCollection()], items, ...otherRecords };
-}
+// The photo strip's auto-scroll needs a native view handle, which the preset's mock does not return.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 export async function openNewItemEditor(
   dataset: Partial<Dataset> = { collections: [buildCollection()] },
@@ -49,14 +44,6 @@ export async function openEventEditor(
   return services;
 }
 
-/** Makes the next pick return one distinct image for each of `fileNames`. */
-export function selectImages(services: FakeServices, fileNames: readonly string[]) {
-  services.photoLibrary.nextSelection = fileNames.map((name) => ({
-    name,
-    bytes: createFakeJpeg(name),
-  }));
-}
-
 export async function pickFromLibrary(addLabel = 'Add photos') {
   await pressControl(addLabel);
   await pressControl('Choose from library');
@@ -69,13 +56,4 @@ export async function addImages(
 ) {
   selectImages(services, fileNames);
   await pickFromLibrary(addLabel);
-}
-
-/** Holds back image processing until the returned function is called. */
-export function suspendImageProcessing({ images }: FakeServices) {
-  const { writeJpeg } = images;
-  let resumeProcessing = () => {};
-  const resumption = new Promise<void>((resolve) => (resumeProcessing = resolve));
-  images.writeJpeg = (request) => resumption.then(() => writeJpeg(request));
-  return resumeProcessing;
 }

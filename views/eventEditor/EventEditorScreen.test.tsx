@@ -3,12 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { PHOTO_DIRECTORY } from '../../core/photos/photoPaths';
 import { buildEvent, buildPhoto, buildValueEntry, DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import { createFakeJpeg } from '../../dev/fakes/fakeImages';
-import {
-  buildItemDataset,
-  openEventEditor,
-  openItemDetail,
-  pickFromLibrary,
-} from '../../dev/testing/editors';
+import { buildItemDataset } from '../../dev/testing/editorFixtures';
+import { openEventEditor, openItemDetail, pickFromLibrary } from '../../dev/testing/editors';
 import {
   chooseOption,
   pressControl,

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createCustomField } from '../../core/records/customFields';
 import { DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { buildItemDataset, openItemEditor } from '../../dev/testing/editors';
+import { buildItemDataset } from '../../dev/testing/editorFixtures';
+import { openItemEditor } from '../../dev/testing/editors';
 import {
   chooseOption,
   pressControl,

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildPhoto, buildValueEntry } from '../../dev/data/builders';
-import {
-  buildItemDataset,
-  openItemDetail,
-  openItemEditor,
-  openNewItemEditor,
-} from '../../dev/testing/editors';
+import { buildItemDataset } from '../../dev/testing/editorFixtures';
+import { openItemDetail, openItemEditor, openNewItemEditor } from '../../dev/testing/editors';
 import {
   advanceTime,
   chooseOption,
@@ -15,6 +11,7 @@ import {
   toggleSwitch,
   typeText,
 } from '../../dev/testing/renderApp';
+import { setTimeZone } from '../../dev/testing/timeZone';
 
 function buildAcquiredDataset(notes: string | null = null) {
   const event = buildEvent({ type: 'acquired', date: '2020-01-01', notes });
@@ -220,6 +217,23 @@ describe('a stored item', () => {
     expect([photos.rowCount, events.rowCount, values.rowCount]).toEqual([1, 0, 1]);
   });
 });
+
+test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+  'a date picked in Berlin is the same in %s',
+  async (timeZone) => {
+    setTimeZone('Europe/Berlin');
+    const services = await openItemEditor(buildItemDataset());
+    await pressControl('Open calendar');
+    act(() => services.datePicker.props?.onSelect('2021-03-04', true));
+    await pressControl('Save');
+
+    setTimeZone(timeZone);
+    await pressControl('Edit');
+
+    expect(screen.getByLabelText('Acquisition date')).toHaveDisplayValue('Mar 4, 2021');
+    expect(readStoredRecords(services).events.getAll()).toMatchObject([{ date: '2021-03-04' }]);
+  },
+);
 
 test.each(['Title', 'Price', 'Acquisition date', 'Value of field 1'])(
   'typing in %s re-renders no other input',

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { PHOTO_DIRECTORY, STAGING_DIRECTORY } from '../../core/photos/photoPaths';
 import { getCoverPhoto, getItemPhotos } from '../../core/records/photos';
@@ -7,13 +8,12 @@ import { buildPhoto, DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeJpeg } from '../../dev/fakes/fakeImages';
 import {
-  addImages,
   buildItemDataset,
-  openItemEditor,
-  pickFromLibrary,
   selectImages,
   suspendImageProcessing,
-} from '../../dev/testing/editors';
+} from '../../dev/testing/editorFixtures';
+import { addImages, openItemEditor, pickFromLibrary } from '../../dev/testing/editors';
+import { enterBackground } from '../../dev/testing/lifecycle';
 import {
   advanceTime,
   pressControl,
@@ -192,8 +192,8 @@ describe('the camera', () => {
     const services = await openItemEditor(buildItemDataset());
     await openCamera();
 
-    await pressControl('Take photo');
-    await pressControl('Take photo');
+    await pressControl('Shutter');
+    await pressControl('Shutter');
     await pressControl('Done');
     await pressControl('Save');
 
@@ -211,11 +211,26 @@ describe('the camera', () => {
     expect(Viewfinder.mock.lastCall?.[0].isTorchOn).toBe(true);
   });
 
+  test('closes with Android’s back button and leaves the editor open', async () => {
+    await openItemEditor(buildItemDataset());
+    await pressControl('Add photos');
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl('Take photo');
+    platform.restore();
+
+    act(
+      () => void addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(screen.getByRole('heading', { name: 'Edit item' })).toBeOnTheScreen();
+  });
+
   test('closes in the background', async () => {
     const services = await openItemEditor(buildItemDataset());
     await openCamera();
 
-    act(() => services.system.setLifecycleState('background'));
+    await enterBackground(services);
 
     expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();
   });
@@ -232,7 +247,7 @@ describe('the camera', () => {
 
     await pressControl('Retry');
 
-    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Shutter' })).toBeEnabled();
   });
 
   test('reports a failed capture', async () => {
@@ -246,7 +261,7 @@ describe('the camera', () => {
     };
     await openCamera();
 
-    await pressControl('Take photo');
+    await pressControl('Shutter');
 
     expect(screen.getByText('Couldn’t take the photo. Try again.')).toBeOnTheScreen();
   });

@@ -1,17 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createAppCore } from '../../core/appCore';
 import { PHOTO_DIRECTORY, STAGING_DIRECTORY } from '../../core/photos/photoPaths';
 import { DEFAULT_COLLECTION_ID, DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeJpeg } from '../../dev/fakes/fakeImages';
+import { buildItemDataset } from '../../dev/testing/editorFixtures';
 import {
   addImages,
-  buildItemDataset,
   openItemEditor,
   openNewItemEditor,
   pickFromLibrary,
 } from '../../dev/testing/editors';
+import { enterBackground, relaunchApp } from '../../dev/testing/lifecycle';
 import {
   advanceTime,
   launchApp,
@@ -21,11 +22,6 @@ import {
 } from '../../dev/testing/renderApp';
 
 const DRAFT_KEY = 'preference.itemDraft';
-
-async function relaunchApp(services: FakeServices) {
-  screen.unmount();
-  await launchApp(services);
-}
 
 /** Leaves a draft with one staged photo behind, with the app not running. */
 async function abandonDraft(services: FakeServices) {
@@ -59,7 +55,7 @@ test('writes the draft at once in the background', async () => {
   const services = await openNewItemEditor();
   await typeText('Title', 'Diver');
 
-  act(() => services.system.setLifecycleState('background'));
+  await enterBackground(services);
   await relaunchApp(services);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Diver');
@@ -112,7 +108,7 @@ test.each([[['Save']], [['Cancel', 'Discard']]])(
 
 test('does not reopen an editor without changes', async () => {
   const services = await openNewItemEditor();
-  act(() => services.system.setLifecycleState('background'));
+  await enterBackground(services);
 
   await relaunchApp(services);
 
