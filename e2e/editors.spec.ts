@@ -88,3 +88,28 @@ test('restores a draft with its photo after a reload', async ({ app, page }) => 
   await expect(app.getControl('Title', 'textbox')).toHaveValue('Diver');
   await expect(app.getControl('Photo 1 of 1, Cover')).toBeVisible();
 });
+
+async function openMissingRecord(app: AppPage, controlName: RegExp) {
+  await openNewItemEditor(app);
+  await app.typeText('Title', 'Bare item');
+  await app.pressControl('Save');
+  await app.getControl('Bare item', 'heading').waitFor();
+  await app.pressControl('Back');
+  await app.getControl('Bare item', 'heading').waitFor({ state: 'detached' });
+  await app.pressControl('More');
+  await app.pressControl(/^Missing records/);
+  await app.pressControl(controlName);
+}
+
+test('scrolls to the receipts when they are the target', async ({ app }) => {
+  await openMissingRecord(app, /^Bare item, add receipt/);
+
+  await expect(app.getControl('Description', 'textbox')).toBeInViewport();
+  await expect(app.getControl('Add receipts')).toBeInViewport();
+});
+
+test('focuses the serial number when it is the target', async ({ app }) => {
+  await openMissingRecord(app, /^Bare item, add serial/);
+
+  await expect(app.getControl('Serial number', 'textbox')).toBeFocused();
+});

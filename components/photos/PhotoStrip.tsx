@@ -177,7 +177,8 @@ function LoadingTile(): ReactElement {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -VERTICAL_OVERFLOW },
   content: { gap: TILE_GAP, paddingHorizontal: SCREEN_MARGIN, paddingVertical: VERTICAL_OVERFLOW },
-  tile: { width: TILE_SIDE, height: TILE_SIDE, borderRadius: 16 },
+  // The image must not take the pointer, which belongs to the drag gesture.
+  tile: { width: TILE_SIDE, height: TILE_SIDE, borderRadius: 16, pointerEvents: 'none' },
   addTile: {
     minHeight: TILE_SIDE,
     padding: 4,

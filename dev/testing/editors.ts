@@ -1,15 +1,10 @@
 // Opens the Item Editor and the Event Editor as a user does, and supplies them with photos.
 
-import { ScrollView } from 'react-native';
-
 import type { Dataset } from '../../core/storage/records';
 import { buildCollection } from '../data/builders';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { selectImages } from './editorFixtures';
 import { pressControl, renderApp } from './renderApp';
-
-// The photo strip's auto-scroll needs a native view handle, which the preset's mock does not return.
-jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 export async function openNewItemEditor(
   dataset: Partial<Dataset> = { collections: [buildCollection()] },

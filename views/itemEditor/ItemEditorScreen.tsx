@@ -1,9 +1,8 @@
 // Adds, duplicates or edits one item.
 
 import { type ReactElement, useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { View } from 'tamagui';
 
 import { Banner } from '../../components/Banner';
 import { EditorScrollView } from '../../components/form/EditorScreen';
@@ -58,7 +57,7 @@ function ItemEditor({ params }: { params: ItemEditorParams }): ReactElement {
           <IdentitySection control={control} focusesSerial={params.target === 'serialNumber'} />
         </View>
         <AcquisitionSection control={control} isNewItem={isNewItem} />
-        <View gap={8} onLayout={(event) => scrollToTarget('receipts', event)}>
+        <View style={{ gap: 8 }} onLayout={(event) => scrollToTarget('receipts', event)}>
           <SectionTitle>Receipts</SectionTitle>
           <PhotoField attachments={attachments} kind="receipt" />
         </View>
