@@ -65,6 +65,26 @@ describe('introduction', () => {
       expect(screen.getByLabelText('Page 2 of 3')).toBeVisible();
     },
   );
+
+  test('keeps the last panel while two presses of Continue scroll past the second', async () => {
+    await renderApp();
+    await pressControl('Continue');
+    await pressControl('Continue');
+
+    scrollPager(1);
+
+    expect(screen.getByLabelText('Page 3 of 3')).toBeVisible();
+  });
+
+  test('follows a swipe that interrupts Continue', async () => {
+    await renderApp();
+    await pressControl('Continue');
+
+    fireEvent(screen.getByTestId('onboarding-pager'), 'scrollBeginDrag');
+    scrollPager(0);
+
+    expect(screen.getByLabelText('Page 1 of 3')).toBeVisible();
+  });
 });
 
 describe('first collection', () => {

@@ -40,11 +40,17 @@ export function PanelPager({ panelIndex, onChangePanel }: PanelPagerProps): Reac
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { x: offset } = nativeEvent.contentOffset;
     const index = Math.round(offset / width);
-    // An offset between pages, or on the page that Continue is leaving, would undo Continue.
     const isAligned = Math.abs(offset - index * width) <= PAGE_OFFSET_TOLERANCE;
-    if (!isAligned || index === scrolledIndexRef.current) return;
+    // While the pager scrolls to `panelIndex`, a page on the way would undo a press of Continue.
+    const isIntermediatePage = scrolledIndexRef.current !== panelIndex && index !== panelIndex;
+    if (!isAligned || isIntermediatePage) return;
     scrolledIndexRef.current = index;
     onChangePanel(index);
+  }
+
+  /** A drag interrupts the scroll to `panelIndex`, so any page may follow. */
+  function handleDragStart(): void {
+    scrolledIndexRef.current = panelIndex;
   }
 
   return (
@@ -58,6 +64,7 @@ export function PanelPager({ panelIndex, onChangePanel }: PanelPagerProps): Reac
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onScroll={handleScroll}
+      onScrollBeginDrag={handleDragStart}
       tabIndex={0}
     >
       {PANELS.map((panel, index) => (
