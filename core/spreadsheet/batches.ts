@@ -2,7 +2,7 @@
 
 import { type TaskOptions, throwIfAborted, yieldToEventLoop } from '../../utils/async';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 200;
 
 export async function processInBatches<Entry>(
   entries: readonly Entry[],

@@ -57,7 +57,7 @@ function ExportedFile({ file }: { file: ExportedSpreadsheet }): ReactElement {
           icon="checkmark"
           tint="green"
           title="Your spreadsheet is ready"
-          message="It opens in Excel, Numbers and Google Sheets."
+          message="Open it in any spreadsheet app."
         />
         <Group footnote="Anyone who has the file can read every field, including those you hide from reports.">
           <Row

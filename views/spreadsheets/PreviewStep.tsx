@@ -6,7 +6,7 @@ import { CATEGORY_APPEARANCES } from '../../components/appearance';
 import { StatusBadge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Group, SectionTitle } from '../../components/Group';
+import { Group, SectionTitle, Separator } from '../../components/Group';
 import { Row, SwitchRow } from '../../components/Row';
 import { BottomBar } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -79,11 +79,12 @@ export function PreviewStep({ preview, onImport }: PreviewStepProps): ReactEleme
           'item' in entry ? <EntryRow entry={entry} /> : <ProblemRow badRow={entry} />
         }
       />
+      <Separator />
       <BottomBar>
         {hasBadRows && entries.length > 0 && (
           <Group>
             <SwitchRow
-              title={`Skip ${formatCount(badRows.length, 'row')} with a problem`}
+              title={`Skip ${formatCount(badRows.length, 'row')}`}
               isOn={skipsBadRows}
               onChange={setSkipsBadRows}
             />
@@ -109,6 +110,7 @@ function EntryRow({ entry: { item, value } }: { entry: ImportEntry }): ReactElem
   const { formatDate, formatMoney } = useFormatter();
   const { acquisitionPriceCents: amountCents, acquisitionCurrency: currency } = item;
   const details = joinDetails([
+    item.maker !== null && !item.title.includes(item.maker) && item.maker,
     item.serialNumber,
     item.acquiredOn && formatDate(item.acquiredOn),
     amountCents !== null && currency && `Paid ${formatMoney({ amountCents, currency })}`,

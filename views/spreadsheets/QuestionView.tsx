@@ -19,7 +19,7 @@ import { ChoiceCard, QuestionCard } from './QuestionCard';
 const YES_OR_NO_WORDING = {
   declaresPrices: {
     title: 'Do prices count as declared values?',
-    finding: 'with a purchase price but no value. Only declared values are totalled.',
+    finding: 'with a purchase price but no value. Only declared values are totaled.',
     yesLabel: 'Yes, declare what I paid',
     noLabel: 'No, I’ll add values later',
   },

@@ -104,7 +104,7 @@ describe('import', () => {
     const services = await chooseFile('Title,Category\nAureus,Coin\n,Coin');
     await pressControl('Continue');
 
-    await toggleSwitch('Skip 1 row with a problem');
+    await toggleSwitch('Skip 1 row');
     await pressControl('Import');
 
     expect(readStoredRecords(services).items.rowCount).toBe(1);
