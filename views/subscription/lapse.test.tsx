@@ -71,3 +71,12 @@ test('closing the Paywall leaves the interrupted item unsaved in its editor', as
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pocket watch');
   expect(readStoredRecords(services).items.rowCount).toBe(ITEM_COUNT);
 });
+
+test('all data stays exportable', async () => {
+  await renderApp({ dataset: buildWatchDataset(ITEM_COUNT), billing: 'lapsed' });
+  await pressControl('Settings');
+
+  await pressControl(/^Export all data/);
+
+  expect(await screen.findByRole('button', { name: 'Share / Save' })).toBeOnTheScreen();
+});
