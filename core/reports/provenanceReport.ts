@@ -33,7 +33,7 @@ import {
   type Field,
 } from './sections';
 
-const COVER_SIDE_PT = 236;
+const COVER_SIDE_PT = 220;
 const IDENTITY_LABEL_WIDTH_PT = 76;
 const DETAIL_LABEL_WIDTH_PT = 130;
 const AMOUNT_WIDTH_PT = 110;

@@ -1,9 +1,8 @@
 // The sections that the three kinds of report share.
 
-import { VALUE_SOURCE_LABELS } from '../../constants/labels';
 import type { Money } from '../../utils/formatter';
 import { joinDetails } from '../../utils/text';
-import type { Photo, ValueEntry } from '../records/types';
+import type { Photo } from '../records/types';
 import {
   type Block,
   type Column,
@@ -167,18 +166,4 @@ export function createGalleryRows(
       padBlock(createText(caption, 'small', cellColumn), 4, 10),
     ]),
   );
-}
-
-/** Prints a declared value above its source and date, aligned right. */
-export function createDeclaredValue(
-  { formatter }: ReportContext,
-  entry: ValueEntry | undefined,
-  column: Column,
-): Block {
-  if (!entry) return createText('No value', 'name', column, 'right');
-  return stackBlocks([
-    createText(formatter.formatExactMoney(entry), 'name', column, 'right'),
-    createText(VALUE_SOURCE_LABELS[entry.source], 'small', column, 'right'),
-    createText(formatter.formatDate(entry.date), 'small', column, 'right'),
-  ]);
 }

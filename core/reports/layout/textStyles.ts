@@ -17,9 +17,9 @@ export const TEXT_STYLES = {
   figure: { sizePt: 16, lineHeightPt: 21, isBold: true, color: text },
   heading: { sizePt: 13, lineHeightPt: 18, isBold: true, color: text },
   name: { sizePt: 11, lineHeightPt: 15, isBold: true, color: text },
-  strong: { sizePt: 9, lineHeightPt: 12.5, isBold: true, color: text },
-  body: { sizePt: 9, lineHeightPt: 12.5, isBold: false, color: text },
-  label: { sizePt: 9, lineHeightPt: 12.5, isBold: false, color: textSecondary },
+  strong: { sizePt: 9, lineHeightPt: 12, isBold: true, color: text },
+  body: { sizePt: 9, lineHeightPt: 12, isBold: false, color: text },
+  label: { sizePt: 9, lineHeightPt: 12, isBold: false, color: textSecondary },
   small: { sizePt: 8, lineHeightPt: 11.5, isBold: false, color: textSecondary },
   overline: { sizePt: 8, lineHeightPt: 11.5, isBold: true, color: accent },
 } as const satisfies Record<string, TextStyle>;
