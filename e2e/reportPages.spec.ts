@@ -21,7 +21,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { assertCompletePages, type PrintedPdf, printToPdf } from './support/printedPdf';
 
-const PHOTO_BYTES = readFileSync('dev/data/pictures/chronograph.jpg');
+const PICTURE_BASE64 = readFileSync('dev/data/pictures/chronograph.jpg', 'base64');
 const LONG_DATASET = createLongTextDataset();
 const LOSS_REQUEST: ReportRequest = {
   kind: 'loss',
@@ -31,13 +31,20 @@ const LOSS_REQUEST: ReportRequest = {
   reference: 'R'.repeat(200),
 };
 
+/** The fake image service does not scale, so the photo files are thumbnails already. */
+async function createThumbnailBytes(page: Page) {
+  await page.setContent(`<img width="360" src="data:image/jpeg;base64,${PICTURE_BASE64}">`);
+  return page.locator('img').screenshot({ type: 'jpeg', quality: 70 });
+}
+
 async function printDataset(
   page: Page,
   dataset: Dataset,
   request: ReportRequest,
   options?: Partial<ReportOptions>,
 ) {
-  const { printReport } = await createReportCore(dataset, { photoBytes: PHOTO_BYTES });
+  const photoBytes = await createThumbnailBytes(page);
+  const { printReport } = await createReportCore(dataset, { photoBytes });
   const { report, html } = await printReport(request, options);
   writeFileSync(test.info().outputPath('report.html'), html);
   const pdf = await printToPdf(page, html);

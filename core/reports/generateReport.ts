@@ -79,6 +79,8 @@ export async function generateReport(
   generationOptions: GenerationOptions = {},
 ): Promise<Report> {
   const { files, system } = core.services;
+  // A preview that is restored at launch can start before the cached entitlement is read.
+  await core.subscription.applyCache();
   const { records, now, isPlusActive } = core.getOperationContext();
   assertAllowedByPlan({ records, isPlusActive }, PAYWALL_REASONS[request.kind]);
 

@@ -43,7 +43,9 @@ export function splitIntoParts(
   const parts = [part];
 
   for (const { page, byteCount } of pages) {
-    if (partByteCount + byteCount >= MAX_PART_BYTE_COUNT || part.length >= MAX_PART_PAGE_COUNT) {
+    const isFull =
+      partByteCount + byteCount >= MAX_PART_BYTE_COUNT || part.length >= MAX_PART_PAGE_COUNT;
+    if (isFull && part.length > 0) {
       part = summaryPages.map((summaryPage) => summaryPage.page);
       partByteCount = DOCUMENT_OVERHEAD_BYTE_COUNT + summaryByteCount;
       parts.push(part);

@@ -39,6 +39,7 @@ const PANEL_PADDING_PT = 15;
 const FIGURE_GAP_PT = 12;
 const MAX_FIGURE_COLUMN_COUNT = 4;
 const LABEL_WIDTH_PT = 76;
+const MAX_UNBROKEN_SECTION_HEIGHT_PT = 150;
 
 const GALLERY_GRIDS = {
   photos: { columnCount: 3, gapPt: 12, heightPt: 150 },
@@ -106,16 +107,17 @@ export function createTotalsPanel(
   return padBlock(createFigurePanel(figures, column), 0, 14);
 }
 
-/** Joins `heading` to the first of `blocks`, so that no page ends with it. Omits an empty section. */
+/** Keeps `heading` on the page of the first block, and a short section on one page. */
 export function createSection(heading: string, column: Column, blocks: readonly Block[]): Block[] {
-  const [firstBlock, ...otherBlocks] = blocks;
-  if (!firstBlock) return [];
+  if (blocks.length === 0) return [];
+  const heightPt = blocks.reduce((sum, block) => sum + block.heightPt, 0);
+  const joinedCount = heightPt <= MAX_UNBROKEN_SECTION_HEIGHT_PT ? blocks.length : 1;
   const headingBlock = padBlock(createText(heading, 'heading', column), 0, 7);
-  return [
-    createGap(16),
-    { ...firstBlock, ...stackBlocks([headingBlock, firstBlock]) },
-    ...otherBlocks,
-  ];
+  const firstBlock = {
+    ...stackBlocks([headingBlock, ...blocks.slice(0, joinedCount)]),
+    continuationLabel: blocks[0]?.continuationLabel,
+  };
+  return [createGap(16), firstBlock, ...blocks.slice(joinedCount)];
 }
 
 /** Prints `text` under `heading`, unless `text` is absent. */

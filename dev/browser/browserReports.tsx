@@ -63,12 +63,17 @@ function ScaledFrame({ html, width, height }: ScaledFrameProps): ReactElement {
   );
 }
 
-/** Draws the pages as sheets on a gray ground, and returns the function that removes the style. */
+/**
+ * Draws the pages as sheets on a gray ground, with rules that stay visible when scaled down. Returns
+ * the function that removes the style.
+ */
 function addScreenStyle(frameDocument: Document, groundColor: string): () => void {
   const style = frameDocument.createElement('style');
   style.textContent = `@media screen {
     html { background: ${groundColor}; scrollbar-width: none }
     section { margin: 24px auto 40px; box-shadow: 0 8px 32px rgb(0 0 0 / 14%) }
+    section { content-visibility: auto }
+    .rule { min-width: 2.5px; min-height: 2.5px }
   }`;
   frameDocument.head.append(style);
   return () => style.remove();

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { REPORT_DIRECTORY } from '../../core/reports/generateReport';
 import { PRINT_TIMEOUT_MS } from '../../core/reports/printQueue';
@@ -121,10 +121,17 @@ test('shares the selected part of a split report', async () => {
 });
 
 describe('temporary files', () => {
+  /** The dismissed menu keeps its own Close button, because Jest finishes no sheet animation. */
+  async function closePreview() {
+    const [headerButton] = screen.getAllByRole('button', { name: 'Close' });
+    if (headerButton) fireEvent.press(headerButton);
+    await advanceTime();
+  }
+
   test('are deleted on closing', async () => {
     const { files } = await openInventory(createPlusServices());
 
-    await pressControl('Close');
+    await closePreview();
 
     expect(files.listDirectory(REPORT_DIRECTORY)).toEqual([]);
   });
@@ -133,7 +140,7 @@ describe('temporary files', () => {
     const { files } = await openInventory(createPlusServices());
     await pressControl('Share / Save');
 
-    await pressControl('Close');
+    await closePreview();
 
     expect(files.listDirectory(REPORT_DIRECTORY)).toHaveLength(1);
   });
@@ -160,7 +167,7 @@ describe('options', () => {
     const services = await openOptions();
 
     await typeText('Policy number', 'VP-204');
-    await pressControl('Close');
+    await pressControl('Done');
 
     expect(readStoredRecords(services).collections.getAll()[0]?.policyNumber).toBe('VP-204');
   });

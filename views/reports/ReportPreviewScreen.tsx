@@ -16,11 +16,11 @@ import { useFormatter } from '../../hooks/useAppCore';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import type { FilePath } from '../../services/files';
-import { joinDetails } from '../../utils/text';
 import { PartSelector } from './PartSelector';
 import { ReportOptionsSheet } from './ReportOptionsSheet';
 import { ReportFailure, ReportProgressState } from './ReportStates';
 import { type ReportGeneration, useReport } from './useReport';
+import { useReportSubtitle } from './useReportSubtitle';
 
 const SCREEN_TITLES: Record<ReportRequest['kind'], string> = {
   inventory: 'Inventory PDF',
@@ -30,20 +30,13 @@ const SCREEN_TITLES: Record<ReportRequest['kind'], string> = {
 
 export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>): ReactElement {
   const request = route.params;
-  const { formatCount, formatByteCount } = useFormatter();
   const generation = useReport(request);
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const [selectedPath, setSelectedPath] = useState<FilePath>();
 
   const { report, error, progress, startGeneration } = generation;
   const part = report?.parts.find(({ path }) => path === selectedPath) ?? report?.parts[0];
-  const subtitle =
-    part &&
-    joinDetails([
-      report && shortenTitle(report.title),
-      formatCount(part.pageCount, 'page'),
-      formatByteCount(part.byteCount),
-    ]);
+  const subtitle = useReportSubtitle(report, part);
 
   return (
     <Screen background={report ? 'fill' : 'background'}>
@@ -77,18 +70,6 @@ export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>): Re
       />
     </Screen>
   );
-}
-
-const MAX_SHORT_TITLE_LENGTH = 20;
-
-/** The subtitle has one line, and a long title would push the page count and the size out of it. */
-function shortenTitle(title: string): string {
-  const characters = Array.from(title);
-  if (characters.length <= MAX_SHORT_TITLE_LENGTH) return title;
-  return `${characters
-    .slice(0, MAX_SHORT_TITLE_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
 }
 
 interface FinishedReportProps extends Pick<ReportGeneration, 'sharePart' | 'handleViewError'> {

@@ -33,7 +33,7 @@ test('never splits a surrogate pair', () => {
 });
 
 test('gives every line the direction of its paragraph', () => {
-  const lines = wrapText('1890 שעון Omega Seamaster\nOmega שעון', STYLE, 70);
+  const lines = wrapText('1890 שעון Omega Seamaster\nOmega שעון', STYLE, 90);
 
   expect(lines.map(({ isRightToLeft }) => isRightToLeft)).toEqual([true, true, false]);
 });
