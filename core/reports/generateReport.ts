@@ -7,6 +7,7 @@ import { type CalendarDate, getLocalDate } from '../../utils/calendarDates';
 import { createFileName } from '../../utils/fileNames';
 import type { AppCore } from '../appCore';
 import { classifyWriteError } from '../storage/diskSpace';
+import { attemptDeletion } from '../storage/temporaryFiles';
 import { assertAllowedByPlan } from '../subscription/limits';
 import { createInventoryContent } from './inventoryReport';
 import type { Block } from './layout/blocks';
@@ -106,11 +107,7 @@ export async function generateReport(
 }
 
 export function deleteReportFiles(files: Files, directoryPath: FilePath): void {
-  try {
-    files.deleteDirectory(directoryPath);
-  } catch {
-    // The next launch deletes `REPORT_DIRECTORY`.
-  }
+  attemptDeletion(() => files.deleteDirectory(directoryPath));
 }
 
 function createContent(request: ReportRequest, context: ReportContext): ReportContent {
