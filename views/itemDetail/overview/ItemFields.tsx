@@ -14,6 +14,8 @@ import type { Formatter } from '../../../utils/formatter';
 import { PhotoGrid } from '../PhotoGrid';
 
 const THUMBNAIL_SIZE = { width: 72, height: 72 };
+// Tamagui drops its own `userSelect` prop on a phone, but passes `style` on to React Native.
+const SELECTABLE_STYLE = { userSelect: 'text' } as const;
 
 interface Field {
   label: string;
@@ -87,7 +89,7 @@ function FieldGroup({ title, fields }: { title?: string; fields: Field[] }): Rea
           <Text isSecondary style={{ maxWidth: '100%' }}>
             {label}
           </Text>
-          <Text weight="medium" selectable style={{ maxWidth: '100%' }}>
+          <Text weight="medium" style={{ ...SELECTABLE_STYLE, maxWidth: '100%' }}>
             {value}
           </Text>
         </XStack>
@@ -107,7 +109,7 @@ function NoteGroup({ title, text, photos = [] }: NoteGroupProps): ReactElement |
   return (
     <Group title={title}>
       <View padding={16} gap={12}>
-        {text ? <Text selectable>{text}</Text> : null}
+        {text ? <Text style={SELECTABLE_STYLE}>{text}</Text> : null}
         {photos.length > 0 && <PhotoGrid photos={photos} thumbnailSize={THUMBNAIL_SIZE} />}
       </View>
     </Group>

@@ -37,11 +37,7 @@ export function OverviewHeader({ title, isOpaque, children }: OverviewHeaderProp
           style={[StyleSheet.absoluteFill, { backgroundColor: background }, fadeStyle]}
         />
       </View>
-      <HeaderBar
-        position="relative"
-        marginTop={insets.top}
-        pointerEvents={isOpaque ? 'auto' : 'box-none'}
-      >
+      <HeaderBar marginTop={insets.top} pointerEvents={isOpaque ? 'auto' : 'box-none'}>
         <BackButton />
         <View flex={1} paddingHorizontal={4} pointerEvents="none" aria-hidden>
           {isOpaque && (

@@ -42,7 +42,7 @@ export function OverviewTab({
   const opaqueHeaderOffset = pictureHeight - SHEET_OVERLAP - HEADER_HEIGHT - insets.top;
 
   return (
-    <View flex={1} position="relative" backgroundColor="$background">
+    <View flex={1} backgroundColor="$background">
       <OverviewHeader title={item.title} isOpaque={isHeaderOpaque}>
         <IconButton icon="create-outline" label="Edit" onPress={onEdit} />
         {menuButton}
@@ -65,7 +65,6 @@ export function OverviewTab({
           <CategoryPlaceholder item={item} height={pictureHeight} />
         )}
         <View
-          position="relative"
           marginTop={-SHEET_OVERLAP}
           padding="$screen"
           paddingBottom={insets.bottom + 24}

@@ -24,7 +24,7 @@ export function PhotoGallery({ photos, width, height }: PhotoGalleryProps): Reac
   const [pageIndex, setPageIndex] = useState(0);
 
   return (
-    <View position="relative" height={height} backgroundColor="$fill">
+    <View height={height} backgroundColor="$fill">
       <FlatList
         data={photos}
         horizontal
