@@ -53,8 +53,8 @@ export function CaptureView({
       <StatusBar style="light" />
       <Screen>
         <CaptureHeader {...listProps} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
-        <View flex={1} position="relative" justifyContent="center" alignItems="center">
-          <View position="relative" backgroundColor="$surface" style={styles.viewfinder}>
+        <View flex={1} justifyContent="center" alignItems="center">
+          <View backgroundColor="$surface" style={styles.viewfinder}>
             <camera.Viewfinder
               ref={viewfinderRef}
               isTorchOn={isTorchOn}

@@ -5,6 +5,7 @@ import type { FilePath, Files } from '../../services/files';
 import type { AppCore } from '../appCore';
 import type { PhotoInput } from '../records/photos';
 import { assertFreeSpace, classifyWriteError } from '../storage/diskSpace';
+import { attemptDeletion } from '../storage/temporaryFiles';
 import { createPhotoPath, getStagingPath, getThumbnailPath, STAGING_DIRECTORY } from './photoPaths';
 
 const PHOTO_QUALITY = 0.85;
@@ -72,11 +73,5 @@ async function assertCompleteJpeg(files: Files, path: FilePath): Promise<void> {
 }
 
 function deleteUnreferencedFiles(files: Files, paths: readonly FilePath[]): void {
-  for (const path of paths) {
-    try {
-      files.deleteFile(path);
-    } catch {
-      // No record refers to the file, and the next launch prunes the staging directory.
-    }
-  }
+  for (const path of paths) attemptDeletion(() => files.deleteFile(path));
 }

@@ -4,7 +4,7 @@ import type { Dataset } from '../../core/storage/records';
 import { buildCollection } from '../data/builders';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { selectImages } from './editorFixtures';
-import { pressControl, renderApp } from './renderApp';
+import { pressControl, readStoredRecords, renderApp } from './renderApp';
 
 export async function openNewItemEditor(
   dataset: Partial<Dataset> = { collections: [buildCollection()] },
@@ -51,4 +51,11 @@ export async function addImages(
 ) {
   selectImages(services, fileNames);
   await pickFromLibrary(addLabel);
+}
+
+/** Returns the content of each stored photo's file, in the photos' order. */
+export function readStoredImages(services: FakeServices) {
+  return [...readStoredRecords(services).photos.getAll()]
+    .sort((a, b) => a.order - b.order)
+    .map(({ filePath }) => services.files.getBytes(filePath));
 }

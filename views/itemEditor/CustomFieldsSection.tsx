@@ -46,19 +46,18 @@ export function CustomFieldsSection({ control }: { control: ItemFormControl }): 
           menuIndex > 0 && {
             title: 'Move up',
             icon: 'arrow-up',
-            onPress: () => menu.isOpen && move(menuIndex, menuIndex - 1),
+            onPress: () => move(menuIndex, menuIndex - 1),
           },
           menuIndex < fields.length - 1 && {
             title: 'Move down',
             icon: 'arrow-down',
-            onPress: () => menu.isOpen && move(menuIndex, menuIndex + 1),
+            onPress: () => move(menuIndex, menuIndex + 1),
           },
           {
             title: 'Remove field',
             icon: 'trash-outline',
             isDestructive: true,
-            // A second tap on the closing sheet would remove the next field.
-            onPress: () => menu.isOpen && remove(menuIndex),
+            onPress: () => remove(menuIndex),
           },
         ]}
       />

@@ -11,6 +11,7 @@ import {
   openItemEditor,
   openNewItemEditor,
   pickFromLibrary,
+  readStoredImages,
 } from '../../dev/testing/editors';
 import { enterBackground, relaunchApp } from '../../dev/testing/lifecycle';
 import {
@@ -18,6 +19,8 @@ import {
   launchApp,
   pressControl,
   readStoredRecords,
+  renderApp,
+  toggleSwitch,
   typeText,
 } from '../../dev/testing/renderApp';
 
@@ -34,11 +37,6 @@ async function moveStagedFiles({ files }: FakeServices) {
   for (const fileName of files.listDirectory(STAGING_DIRECTORY)) {
     await files.moveFile(`${STAGING_DIRECTORY}/${fileName}`, `${PHOTO_DIRECTORY}/${fileName}`);
   }
-}
-
-function readStoredImages(services: FakeServices) {
-  const photos = readStoredRecords(services).photos.getAll();
-  return photos.map(({ filePath }) => services.files.getBytes(filePath));
 }
 
 test('reopens typed text after the debounce delay', async () => {
@@ -79,6 +77,23 @@ test('returns to the item after saving a resumed edit', async () => {
   await pressControl('Save');
 
   expect(screen.getByRole('heading', { name: 'Diver' })).toBeOnTheScreen();
+});
+
+test('opens each screen once when the lock restores the last screen too', async () => {
+  const services = await renderApp({ dataset: buildItemDataset() });
+  await pressControl('Settings');
+  await toggleSwitch(/lock/i);
+  await pressControl('Collections');
+  await pressControl(/^Watches/);
+  await pressControl('Add item');
+  await abandonDraft(services);
+  await launchApp(services);
+  await pressControl('Save');
+
+  await pressControl('Back');
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', { name: 'Collections' })).toBeOnTheScreen();
 });
 
 test('asks before discarding a resumed draft', async () => {
