@@ -41,6 +41,8 @@ export function RootNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
+        // A detached screen gets `display: none`, where FlashList measures rows as 0 high and mounts all.
+        detachPreviousScreen: false,
         animation: isMotionReduced ? 'none' : 'default',
       }}
     >

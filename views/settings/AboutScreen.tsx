@@ -27,9 +27,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
           <Text role="heading" variant="title">
             Vitrine
           </Text>
-          <Text isSecondary selectable>
-            Version {appVersion}
-          </Text>
+          <Text isSecondary>Version {appVersion}</Text>
         </View>
         <Group>
           <Row
