@@ -102,3 +102,14 @@ defineTour('Loss report', async (app, captureScreen) => {
   await waitForReport(app);
   await captureScreen('report-loss');
 });
+
+defineTour('Empty inventory', async (app, captureScreen) => {
+  await app.openPreview({ dataset: 'empty', billing: 'plus' });
+  await app.pressControl('Skip');
+  await app.typeText('Collection name', 'Watches');
+  await app.pressControl('Create collection');
+  await app.pressControl(/^Watches/);
+  await openReport(app, /^Inventory PDF/);
+  await app.getText('No items to list').waitFor();
+  await captureScreen('report-empty');
+});

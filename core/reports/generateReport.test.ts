@@ -145,6 +145,15 @@ describe('a split report', () => {
     expect(report.parts[0]?.pageCount).toBe(MAX_PART_PAGE_COUNT);
   });
 
+  test('starts no empty part before an oversized first page', async () => {
+    const photoBytes = createFakeJpeg('x'.repeat(2_000_000));
+    const { printReport } = await createReportCore(createLotDataset(4), { photoBytes });
+
+    const { report } = await printReport(INVENTORY_REQUEST);
+
+    expect(report.parts.map(({ pageCount }) => pageCount)).toEqual([1]);
+  });
+
   test('lists every item once', async () => {
     const { text } = await (await createSplitCore()).printReport(INVENTORY_REQUEST);
 

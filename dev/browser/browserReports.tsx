@@ -72,7 +72,6 @@ function addScreenStyle(frameDocument: Document, groundColor: string): () => voi
   style.textContent = `@media screen {
     html { background: ${groundColor}; scrollbar-width: none }
     section { margin: 24px auto 40px; box-shadow: 0 8px 32px rgb(0 0 0 / 14%) }
-    section { content-visibility: auto }
     .rule { min-width: 2.5px; min-height: 2.5px }
   }`;
   frameDocument.head.append(style);

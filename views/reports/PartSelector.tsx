@@ -19,7 +19,7 @@ export function PartSelector({ parts, selectedPath, onSelect }: PartSelectorProp
   return (
     <View>
       <Text variant="caption" isSecondary paddingHorizontal="$screen" maxFontSizeMultiplier={1.5}>
-        {`This report is split into ${parts.length} files. Share each one.`}
+        {`Split into ${parts.length} files. Share each one.`}
       </Text>
       <ChipRow>
         {parts.map(({ path }, index) => (
