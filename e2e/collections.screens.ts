@@ -1,4 +1,7 @@
+import { MAX_AMOUNT_CENTS } from '../constants/limits';
+import { buildCollection, buildItem, buildValueEntry } from '../dev/data/builders';
 import type { AppPage } from './support/AppPage';
+import { openDataset } from './support/openDataset';
 import { defineTour } from './support/screens';
 
 async function chooseMenuAction(app: AppPage, name: string) {
@@ -55,6 +58,7 @@ defineTour('Collection Detail', async (app, captureScreen) => {
 defineTour('Selection', async (app, captureScreen) => {
   await openSampleCollection(app, /^Watches/);
   await chooseMenuAction(app, 'Select items');
+  await captureScreen('collection-selection-empty');
   await app.pressControl(/^Blue diver/, 'checkbox');
   await app.pressControl(/^Gold dress watch/, 'checkbox');
   await captureScreen('collection-selection');
@@ -74,4 +78,47 @@ defineTour('Missing records and Update values', async (app, captureScreen) => {
   await app.typeText('Harbor League card, new value', '12,5,0');
   await app.pressControl('Save');
   await captureScreen('update-values-error');
+});
+
+defineTour('No collections', async (app, captureScreen) => {
+  await openDataset(app, {});
+  await captureScreen('collections-empty');
+});
+
+function buildExtremeDataset() {
+  const currencies = ['USD', 'EUR', 'GBP', 'CHF', 'JPY', 'CAD', 'AUD', 'SEK', 'PLN'];
+  const longTitle = 'Astronomical pocket watch with perpetual calendar, minute repeater and Émail dial';
+  const valuedItems = currencies.map((currency) => buildItem({ title: `${longTitle} (${currency})` }));
+  return {
+    collections: [
+      buildCollection({ name: 'Pocket watches and marine chronometers from the family house' }),
+      buildCollection({ id: 'stamps', name: 'Stamps', sortOrder: 1 }),
+    ],
+    items: [
+      buildItem({ title: 'Amber brooch', category: 'jewelry', status: 'lost' }),
+      buildItem({ title: 'Z'.repeat(120), category: 'memorabilia', status: 'sold' }),
+      ...valuedItems,
+    ],
+    values: valuedItems.map(({ id }, index) =>
+      buildValueEntry({
+        itemId: id,
+        currency: currencies[index],
+        amountCents: index < 2 ? MAX_AMOUNT_CENTS : 125_000 * index,
+      }),
+    ),
+  };
+}
+
+defineTour('Long text and many currencies', async (app, captureScreen) => {
+  await openDataset(app, buildExtremeDataset());
+  await captureScreen('collections-extreme');
+  await app.pressControl(/^Pocket watches/);
+  await captureScreen('collection-extreme-grid');
+  await app.pressControl('Show as list');
+  await captureScreen('collection-extreme-list');
+  await chooseMenuAction(app, 'Update values');
+  await captureScreen('update-values-extreme');
+  await app.pressControl('Cancel');
+  await chooseMenuAction(app, 'Choose cover');
+  await captureScreen('collection-cover-empty');
 });

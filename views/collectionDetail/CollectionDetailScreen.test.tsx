@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+import * as itemOrder from '../../core/records/itemOrder';
 import { buildCollection, buildItem, buildValueEntry } from '../../dev/data/builders';
 import { launchApp, pressControl, renderApp, typeText } from '../../dev/testing/renderApp';
 
@@ -108,4 +109,34 @@ test('remembers the list layout after a relaunch', async () => {
   await pressControl(/^Watches/);
 
   expect(screen.getByRole('button', { name: 'Show as grid' })).toBeOnTheScreen();
+});
+
+async function saveValueFromItemDetail() {
+  await pressControl('Values', 'tab');
+  await pressControl('Add value');
+  await typeText('Amount', '75');
+  await pressControl('Save');
+}
+
+test('does not sort again while another screen covers it', async () => {
+  await openCollection();
+  await pressControl(/^Brooch/);
+  const sortSpy = jest.spyOn(itemOrder, 'sortItems');
+
+  await saveValueFromItemDetail();
+
+  expect(sortSpy).not.toHaveBeenCalled();
+  sortSpy.mockRestore();
+});
+
+test('shows the new order after returning from a save', async () => {
+  await openCollection();
+  await pressControl('Sort');
+  await pressControl(/^Value/, 'radio');
+  await pressControl(/^Sovereign/);
+  await saveValueFromItemDetail();
+
+  await pressControl('Back');
+
+  expect(getListedTitles()).toEqual(['Émail pocket watch', 'Sovereign', 'Brooch', 'Diver']);
 });

@@ -103,6 +103,7 @@ function RevaluationEditor({ items }: { items: readonly Item[] }): ReactElement 
         renderItem={renderItem}
         ListHeaderComponent={<SharedFields editor={editor} />}
         renderScrollComponent={renderScrollView}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={{ paddingHorizontal, paddingBottom }}
