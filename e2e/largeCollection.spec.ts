@@ -65,3 +65,17 @@ test('Update values scrolls back to an invalid row that is no longer mounted', a
 
   await expect(errorText).toBeInViewport();
 });
+
+test('a covered collection keeps its scroll position and mounts no more items', async ({ app, page }) => {
+  await openLargeCollection(app);
+  await scrollPastFirstItems(app);
+  const itemName = (await app.getControl(ITEM_NAME).getAttribute('aria-label')) ?? '';
+  await app.pressControl(itemName);
+  await app.pressControl('Timeline', 'tab');
+  await app.pressControl('Values', 'tab');
+  expect(await countMountedItems(app)).toBeLessThanOrEqual(MAX_MOUNTED_ITEM_COUNT);
+
+  await app.pressControl('Back');
+
+  await expect(page.getByLabel(itemName, { exact: true })).toBeInViewport();
+});

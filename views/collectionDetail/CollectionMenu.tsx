@@ -1,11 +1,10 @@
 // The More button of Collection Detail, its menu and the sheets that the menu opens.
 
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/IconButton';
 import { type MenuAction, MenuSheet } from '../../components/MenuSheet';
+import { PlusBadge } from '../../components/PlusBadge';
 import type { SheetVisibility } from '../../components/Sheet';
 import { deleteCollection, updateCollection } from '../../core/records/collections';
 import type { Collection } from '../../core/records/types';
@@ -143,13 +142,4 @@ function useMenuActions(
       onPress: () => openSheet('delete'),
     },
   ];
-}
-
-/** Is hidden from screen readers, so that the row's name is the same on every plan. */
-function PlusBadge(): ReactElement {
-  return (
-    <View aria-hidden>
-      <Badge label="Plus" tint="accent" />
-    </View>
-  );
 }

@@ -27,7 +27,7 @@ export function CollectionSummary({ collection }: { collection: Collection }): R
       >
         {collection.name}
       </Text>
-      <XStack flexWrap="wrap" columnGap={14}>
+      <XStack flexWrap="wrap" columnGap={14} marginTop={2}>
         {totals.amounts.map((money) => (
           <Text key={money.currency} weight="semibold" isTabular>
             {formatter.formatMoney(money)}
