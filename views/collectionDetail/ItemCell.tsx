@@ -66,7 +66,7 @@ export const ItemCell = memo(function ItemCell({
 function TileContent({ item, isSelected, valueText }: ContentProps): ReactElement {
   return (
     <>
-      <View position="relative" marginBottom={8}>
+      <View marginBottom={8}>
         <ItemThumbnail item={item} iconSize={44} style={{ aspectRatio: 1, borderRadius: 16 }} />
         {isSelected && (
           <View

@@ -113,3 +113,12 @@ test('offers no loss report for a sold item', async () => {
 
   expect(screen.getByRole('button', { name: 'Report loss' })).toBeDisabled();
 });
+
+test('opens the loss report with the selected items that are not sold', async () => {
+  await selectByLongPress(/^Diver/);
+  await pressControl(/^Pilot/, 'checkbox');
+
+  await pressControl('Report loss');
+
+  expect(screen.getByRole('button', { name: /^Remove / })).toHaveAccessibleName('Remove Diver');
+});
