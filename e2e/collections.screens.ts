@@ -87,8 +87,11 @@ defineTour('No collections', async (app, captureScreen) => {
 
 function buildExtremeDataset() {
   const currencies = ['USD', 'EUR', 'GBP', 'CHF', 'JPY', 'CAD', 'AUD', 'SEK', 'PLN'];
-  const longTitle = 'Astronomical pocket watch with perpetual calendar, minute repeater and Émail dial';
-  const valuedItems = currencies.map((currency) => buildItem({ title: `${longTitle} (${currency})` }));
+  const longTitle =
+    'Astronomical pocket watch with perpetual calendar, minute repeater and Émail dial';
+  const valuedItems = currencies.map((currency) =>
+    buildItem({ title: `${longTitle} (${currency})` }),
+  );
   return {
     collections: [
       buildCollection({ name: 'Pocket watches and marine chronometers from the family house' }),

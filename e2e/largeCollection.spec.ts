@@ -13,7 +13,10 @@ async function openLargeCollection(app: AppPage) {
 
 /** Scrolls the list under the pointer until it has recycled its first cell. */
 async function scrollPastFirstItems({ page }: AppPage) {
-  const firstName = await page.getByRole('button', { name: ITEM_NAME }).first().getAttribute('aria-label');
+  const firstName = await page
+    .getByRole('button', { name: ITEM_NAME })
+    .first()
+    .getAttribute('aria-label');
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, 200_000);
   await expect(page.getByLabel(firstName ?? '', { exact: true })).toHaveCount(0);
@@ -39,7 +42,9 @@ for (const layout of ['grid', 'list']) {
 test('the grid shows thumbnails only', async ({ app, page }) => {
   await openLargeCollection(app);
   const images = page.getByRole('button', { name: ITEM_NAME }).locator('img');
-  await expect.poll(async () => (await images.count()) === (await countMountedItems(app))).toBe(true);
+  await expect
+    .poll(async () => (await images.count()) === (await countMountedItems(app)))
+    .toBe(true);
 
   const sideLengths = await images.evaluateAll(async (elements: HTMLImageElement[]) => {
     await Promise.all(elements.map((image) => image.decode()));
@@ -49,12 +54,18 @@ test('the grid shows thumbnails only', async ({ app, page }) => {
   expect(new Set(sideLengths)).toEqual(new Set([THUMBNAIL_SIDE_PX]));
 });
 
-test('Update values scrolls back to an invalid row that is no longer mounted', async ({ app, page }) => {
+test('Update values scrolls back to an invalid row that is no longer mounted', async ({
+  app,
+  page,
+}) => {
   await openLargeCollection(app);
   await app.pressControl('More');
   await app.pressControl('Update values');
   const errorText = page.getByText('Use at most two decimals');
-  await page.getByRole('textbox', { name: /new value$/ }).first().fill('1.2345');
+  await page
+    .getByRole('textbox', { name: /new value$/ })
+    .first()
+    .fill('1.2345');
   await page.keyboard.press('Tab');
   await expect(errorText).toBeVisible();
   await page.mouse.move(195, 500);
@@ -66,7 +77,10 @@ test('Update values scrolls back to an invalid row that is no longer mounted', a
   await expect(errorText).toBeInViewport();
 });
 
-test('a covered collection keeps its scroll position and mounts no more items', async ({ app, page }) => {
+test('a covered collection keeps its scroll position and mounts no more items', async ({
+  app,
+  page,
+}) => {
   await openLargeCollection(app);
   await scrollPastFirstItems(app);
   const itemName = (await app.getControl(ITEM_NAME).getAttribute('aria-label')) ?? '';

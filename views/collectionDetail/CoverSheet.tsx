@@ -47,11 +47,13 @@ function CoverGrid({ collection, onSelect }: CoverGridProps): ReactElement {
 
   if (photos.length === 0) {
     return (
-      <View flex={1} paddingHorizontal="$screen"><EmptyState
-        icon="images-outline"
-        title="No photos yet"
-        message="Add a photo to an item, and you can choose it as the cover."
-      /></View>
+      <View flex={1} paddingHorizontal="$screen">
+        <EmptyState
+          icon="images-outline"
+          title="No photos yet"
+          message="Add a photo to an item, and you can choose it as the cover."
+        />
+      </View>
     );
   }
   return (
