@@ -1,14 +1,12 @@
 // The viewfinder with its torch, shutter and photo count.
 
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Theme, View, XStack } from 'tamagui';
+import { View, XStack } from 'tamagui';
 
 import { MAX_ITEM_PHOTO_COUNT } from '../../constants/limits';
 import { getPendingCount } from '../../core/photos/PhotoAttachments';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsDarkTheme } from '../../hooks/useColors';
 import { useObservable } from '../../hooks/useObservable';
 import type { PhotoListProps } from '../../hooks/usePhotoAttachments';
 import { useServices } from '../../hooks/useServices';
@@ -49,24 +47,21 @@ export function CaptureView({
   }
 
   return (
-    <Theme name="dark">
-      <StatusBar style="light" />
-      <Screen>
-        <CaptureHeader {...listProps} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
-        <View flex={1} justifyContent="center" alignItems="center">
-          <View backgroundColor="$surface" style={styles.viewfinder}>
-            <camera.Viewfinder
-              ref={viewfinderRef}
-              isTorchOn={isTorchOn}
-              onReady={handleReady}
-              onError={onError}
-            />
-          </View>
-          <CaptureFailures {...listProps} hasCaptureFailed={status === 'failed'} />
+    <Screen>
+      <CaptureHeader {...listProps} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
+      <View flex={1} justifyContent="center" alignItems="center">
+        <View backgroundColor="$fill" style={styles.viewfinder}>
+          <camera.Viewfinder
+            ref={viewfinderRef}
+            isTorchOn={isTorchOn}
+            onReady={handleReady}
+            onError={onError}
+          />
         </View>
-        <CaptureControls {...listProps} status={status} onCapture={capturePhoto} />
-      </Screen>
-    </Theme>
+        <CaptureFailures {...listProps} hasCaptureFailed={status === 'failed'} />
+      </View>
+      <CaptureControls {...listProps} status={status} onCapture={capturePhoto} />
+    </Screen>
   );
 }
 
@@ -96,8 +91,7 @@ function CaptureHeader({
         <IconButton
           icon={isTorchOn ? 'flash' : 'flash-off-outline'}
           label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-          background={isTorchOn ? 'gem' : null}
-          color="textOnScrim"
+          background={isTorchOn ? 'accentSoft' : 'surface'}
           onPress={() => onTorchChange(!isTorchOn)}
         />
       }
@@ -111,15 +105,11 @@ function CaptureFailures({
   hasCaptureFailed,
 }: PhotoListProps & { hasCaptureFailed: boolean }): ReactElement {
   const { failures } = useObservable(attachments.lists[kind]);
-  // A banner's icons follow the system's color scheme, so its text and background must too.
-  const themeName = useIsDarkTheme() ? 'dark' : 'light';
   return (
-    <Theme name={themeName}>
-      <View position="absolute" left={20} right={20} bottom={12} gap={8}>
-        {hasCaptureFailed && <Banner tint="red" title="Couldn’t take the photo. Try again." />}
-        <IntakeFailures failures={failures} onDismiss={() => attachments.clearFailures(kind)} />
-      </View>
-    </Theme>
+    <View position="absolute" left={20} right={20} bottom={12} gap={8}>
+      {hasCaptureFailed && <Banner tint="red" title="Couldn’t take the photo. Try again." />}
+      <IntakeFailures failures={failures} onDismiss={() => attachments.clearFailures(kind)} />
+    </View>
   );
 }
 
