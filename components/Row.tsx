@@ -1,7 +1,7 @@
 // The rows of a group: a plain or pressable row, and a row with a switch.
 
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import type { Tint } from '../constants/colors';
@@ -73,10 +73,14 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       aria-label={rowProps.title}
       value={isOn}
       onValueChange={onChange}
-      hitSlop={12}
       trackColor={{ true: colors.switchOn, false: colors.switchOff }}
       thumbColor={colors.textOnScrim}
     />
   );
-  return <Row {...rowProps} trailing={switchControl} />;
+  return (
+    // The system switch is smaller than a touch target, so the whole row toggles it.
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
+      <Row {...rowProps} trailing={switchControl} />
+    </Pressable>
+  );
 }

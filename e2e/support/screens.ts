@@ -3,6 +3,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { MIN_TOUCH_TARGET } from '../../constants/layout';
 import type { AppPage } from './AppPage';
 import { expect, test } from './fixtures';
 
@@ -59,4 +60,18 @@ async function assertAccessible(page: Page, screenName: string) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`));
   expect.soft(seriousViolations, `axe violations on ${screenName}`).toEqual([]);
+
+  const smallTargets = await page.evaluate(findSmallTargets, MIN_TOUCH_TARGET);
+  expect.soft(smallTargets, `small touch targets on ${screenName}`).toEqual([]);
+}
+
+/** Runs in the browser. Inputs and switches are left out, since their whole row is the target. */
+function findSmallTargets(minSize: number) {
+  const controls = document.querySelectorAll<HTMLElement>(
+    '[role=button], [role=checkbox], [role=radio], [role=tab]',
+  );
+  return Array.from(controls)
+    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+    .map((control) => control.ariaLabel ?? control.innerText);
 }
