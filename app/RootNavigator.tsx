@@ -43,7 +43,7 @@ export function RootNavigator(): ReactElement {
         cardStyle: { flex: 1 },
         // A detached screen gets `display: none`, where FlashList measures rows as 0 high and mounts all.
         detachPreviousScreen: false,
-        animation: isMotionReduced ? 'none' : 'default',
+        animation: isMotionReduced ? 'none' : 'slide_from_right',
       }}
     >
       {isOnboarded ? (
