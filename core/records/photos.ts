@@ -46,7 +46,12 @@ export function replacePhotos(
   inputs: readonly PhotoInput[],
 ): ChangeSet {
   const { records, now } = context;
-  if (owner.kind === 'item' && inputs.length > MAX_ITEM_PHOTO_COUNT) {
+  const storedPhotos = getOwnedPhotos(records, owner);
+  // A merged import can exceed the limit, and that item must stay editable.
+  if (
+    owner.kind === 'item' &&
+    inputs.length > Math.max(MAX_ITEM_PHOTO_COUNT, storedPhotos.length)
+  ) {
     throw new ValidationError('photos', `An item holds at most ${MAX_ITEM_PHOTO_COUNT} photos`);
   }
   const cover = owner.kind === 'item' ? selectCover(inputs) : null;
@@ -63,9 +68,7 @@ export function replacePhotos(
       { id, ...owner, filePath, width, height, order, isCover, takenAt, ...getTimestamps(now) },
     ];
   });
-  const removedPhotos = getOwnedPhotos(records, owner).filter(
-    (photo) => !inputs.some(({ id }) => id === photo.id),
-  );
+  const removedPhotos = storedPhotos.filter((photo) => !inputs.some(({ id }) => id === photo.id));
   return mergeChangeSets([
     { upserts: { photos: changedPhotos } },
     deletePhotos(context, removedPhotos),

@@ -1,14 +1,11 @@
 // Drives the export, import and deletion screens as a user does.
 
-import { Platform } from 'react-native';
-
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeFile } from '../fakes/fakePickers';
-import { pressControl, typeText } from './renderApp';
+import { openTab, pressControl, typeText } from './renderApp';
 
 export async function openSettingsRow(name: string | RegExp) {
-  // React Navigation gives its tabs the button role on iOS.
-  await pressControl('Settings', Platform.OS === 'ios' ? 'button' : 'tab');
+  await openTab('Settings');
   await pressControl(name);
 }
 

@@ -1,7 +1,7 @@
 // Renders the whole app on fake services, and drives it as a user does.
 
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { App } from '../../app/App';
 import { createAppCore } from '../../core/appCore';
@@ -43,6 +43,11 @@ export async function advanceTime(durationMs = TRANSITION_MS) {
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
+}
+
+/** React Navigation gives a tab the role `button` on iOS. */
+export function openTab(name: 'Collections' | 'Reminders' | 'Settings') {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLinkedDataset } from '../../dev/data/buildLinkedDataset';
 import { openSettingsRow } from '../../dev/testing/backupScreens';
 import { relaunchApp, stayInBackground } from '../../dev/testing/lifecycle';
-import { advanceTime, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { listFilePaths } from '../../dev/testing/storageState';
 
 const EXPORT_ROW = /Export all data \(JSON\)/;
@@ -35,7 +35,7 @@ test('shows the date of a confirmed export after a relaunch', async () => {
   await pressControl('I’ve saved it elsewhere');
 
   await relaunchApp(services);
-  await pressControl('Settings');
+  await openTab('Settings');
 
   expect(screen.getByText('Last export Jan 11, 2027')).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ import { enterBackground, relaunchApp } from '../../dev/testing/lifecycle';
 import {
   advanceTime,
   launchApp,
+  openTab,
   pressControl,
   readStoredRecords,
   renderApp,
@@ -81,9 +82,9 @@ test('returns to the item after saving a resumed edit', async () => {
 
 test('opens each screen once when the lock restores the last screen too', async () => {
   const services = await renderApp({ dataset: buildItemDataset() });
-  await pressControl('Settings');
+  await openTab('Settings');
   await toggleSwitch(/lock/i);
-  await pressControl('Collections');
+  await openTab('Collections');
   await pressControl(/^Watches/);
   await pressControl('Add item');
   await abandonDraft(services);

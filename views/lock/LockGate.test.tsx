@@ -8,13 +8,19 @@ import {
   relaunchApp,
   stayInBackground,
 } from '../../dev/testing/lifecycle';
-import { pressControl, renderApp, toggleSwitch, typeText } from '../../dev/testing/renderApp';
+import {
+  openTab,
+  pressControl,
+  renderApp,
+  toggleSwitch,
+  typeText,
+} from '../../dev/testing/renderApp';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
 async function openSettings(dataset = {}) {
   const services = await renderApp({ dataset });
-  await pressControl('Settings');
+  await openTab('Settings');
   return services;
 }
 
@@ -32,7 +38,7 @@ async function retryWithSuccess(services) {
 }
 
 async function startReminderDraft() {
-  await pressControl('Reminders');
+  await openTab('Reminders');
   await pressControl('New reminder');
   await typeText('Title', 'Call the broker');
 }

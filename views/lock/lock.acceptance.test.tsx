@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { stayInBackground } from '../../dev/testing/lifecycle';
-import { pressControl, renderApp, toggleSwitch } from '../../dev/testing/renderApp';
+import { openTab, renderApp, toggleSwitch } from '../../dev/testing/renderApp';
 
 test('acceptance 8: Lock on return', async () => {
   const services = await renderApp({ dataset: {} });
-  await pressControl('Settings');
+  await openTab('Settings');
   await toggleSwitch('App lock');
   services.authentication.result = 'failure';
 

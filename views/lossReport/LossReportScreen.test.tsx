@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildCollection, buildEvent, buildItem } from '../../dev/data/builders';
 import type { BillingMode } from '../../dev/fakeBilling';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { pressControl, readStoredRecords, renderApp, typeText } from '../../dev/testing/renderApp';
+import {
+  openTab,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  typeText,
+} from '../../dev/testing/renderApp';
 
 const COLLECTIONS = [buildCollection(), buildCollection({ id: 'jewelry', name: 'Jewelry' })];
 const DIVER = buildItem({ title: 'Diver', serialNumber: 'HW-9034' });
@@ -12,7 +18,7 @@ const RING = buildItem({ title: 'Ring', collectionId: 'jewelry', acquiredOn: '20
 async function openLossReport(billing: BillingMode = 'free') {
   const items = [DIVER, RING, buildItem({ title: 'Pilot', status: 'sold' })];
   const services = await renderApp({ dataset: { collections: COLLECTIONS, items }, billing });
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl(/^Report a loss/);
   return services;
 }

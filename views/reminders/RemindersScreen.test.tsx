@@ -7,6 +7,7 @@ import {
   advanceTime,
   chooseOption,
   launchApp,
+  openTab,
   pressControl,
   readStoredRecords,
   typeText,
@@ -16,7 +17,7 @@ async function openReminders(dataset, permission = 'granted') {
   const services = createTestServices({ dataset });
   services.notifications.permission = permission;
   await launchApp(services);
-  await pressControl('Reminders');
+  await openTab('Reminders');
   return services;
 }
 

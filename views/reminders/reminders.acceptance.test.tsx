@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReminder } from '../../dev/data/builders';
 import { createTestServices } from '../../dev/testing/createTestCore';
-import { launchApp, pressControl, typeText } from '../../dev/testing/renderApp';
+import { launchApp, openTab, pressControl, typeText } from '../../dev/testing/renderApp';
 
 async function openReminders(permission, reminders) {
   const services = createTestServices({ dataset: { reminders } });
   services.notifications.permission = permission;
   await launchApp(services);
-  await pressControl('Reminders');
+  await openTab('Reminders');
   return services;
 }
 

@@ -1,19 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
 import { GERMAN_LOCALE } from '../../dev/fakes/fakeSystem';
-import { pressControl, readStoredRecords, renderApp, typeText } from '../../dev/testing/renderApp';
+import {
+  openTab,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  typeText,
+} from '../../dev/testing/renderApp';
 
 test('starts with the currency of the device region', async () => {
   await renderApp({ dataset: {}, locale: GERMAN_LOCALE });
 
-  await pressControl('Settings');
+  await openTab('Settings');
 
   expect(screen.getByRole('button', { name: /Default currency/ })).toHaveTextContent(/EUR/);
 });
 
 test('stores the currency found by searching its name', async () => {
   const services = await renderApp({ dataset: {} });
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl(/Default currency/);
 
   await typeText('Search currencies', 'zloty');
@@ -24,7 +30,7 @@ test('stores the currency found by searching its name', async () => {
 
 test('says so when a full disk prevents a currency change', async () => {
   const services = await renderApp({ dataset: {} });
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl(/Default currency/);
   services.disk.availableByteCount = 0;
 
@@ -35,7 +41,7 @@ test('says so when a full disk prevents a currency change', async () => {
 
 test('About has the record-keeping disclaimer', async () => {
   await renderApp({ dataset: {} });
-  await pressControl('Settings');
+  await openTab('Settings');
 
   await pressControl('About Vitrine');
 

@@ -4,6 +4,7 @@ import { buildCollection, buildItem, DEFAULT_COLLECTION_ID } from '../../dev/dat
 import type { TestOptions } from '../../dev/testing/createTestCore';
 import {
   chooseOption,
+  openTab,
   pressControl,
   readStoredRecords,
   renderApp,
@@ -15,7 +16,7 @@ const ONE_ITEM_DATASET = { collections: [buildCollection()], items: [buildItem()
 
 async function openSpreadsheets(options: TestOptions = {}) {
   const services = await renderApp({ dataset: {}, ...options });
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl(/Spreadsheets/);
   return services;
 }

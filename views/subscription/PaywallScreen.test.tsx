@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ENCRYPTION_KEY_NAME } from '../../core/subscription/EntitlementCache';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { relaunchApp } from '../../dev/testing/lifecycle';
-import { advanceTime, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { buildWatchDataset, renderPaywall } from '../../dev/testing/subscription';
 
 const STORE_UNAVAILABLE = 'Store unavailable, try again';
@@ -177,8 +177,8 @@ test('closing drops the action, even if Plus arrives later', async () => {
   await pressControl('Close');
   await approvePurchase(services);
 
-  await pressControl('Settings');
-  await pressControl('Collections');
+  await openTab('Settings');
+  await openTab('Collections');
 
   expect(queryNameField()).toBeNull();
 });

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import type { BillingMode } from '../../dev/fakeBilling';
 import { enterForeground } from '../../dev/testing/lifecycle';
-import { pressControl, renderApp } from '../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { buildWatchDataset } from '../../dev/testing/subscription';
 
 async function renderSettings(billing: BillingMode, itemCount = 7) {
   const services = await renderApp({ dataset: buildWatchDataset(itemCount), billing });
-  await pressControl('Settings');
+  await openTab('Settings');
   return services;
 }
 

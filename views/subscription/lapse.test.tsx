@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterForeground } from '../../dev/testing/lifecycle';
-import { pressControl, readStoredRecords, renderApp, typeText } from '../../dev/testing/renderApp';
+import {
+  openTab,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  typeText,
+} from '../../dev/testing/renderApp';
 import { buildWatchDataset } from '../../dev/testing/subscription';
 
 const ITEM_COUNT = 12;
@@ -74,7 +80,7 @@ test('closing the Paywall leaves the interrupted item unsaved in its editor', as
 
 test('all data stays exportable', async () => {
   await renderApp({ dataset: buildWatchDataset(ITEM_COUNT), billing: 'lapsed' });
-  await pressControl('Settings');
+  await openTab('Settings');
 
   await pressControl(/^Export all data/);
 
