@@ -5,6 +5,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
@@ -17,11 +18,15 @@ import { useNotificationTaps } from '../views/reminders/useNotificationTaps';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-const TAB_BAR_HEIGHT = 58;
+const ICON_AREA_HEIGHT = 43;
+const LABEL_LINE_HEIGHT = 15;
 
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps tab labels at one size and magnifies them on a long press.
+  const labelHeight = LABEL_LINE_HEIGHT * (Platform.OS === 'ios' ? 1 : fontScale);
   useDraftResumption();
   useNotificationTaps();
 
@@ -30,12 +35,12 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom, paddingTop: 2 },
         tabBarLabelStyle: {
           fontFamily: 'Inter-SemiBold',
           fontWeight: 'normal',
           fontSize: 11,
-          lineHeight: 15,
+          lineHeight: LABEL_LINE_HEIGHT,
         },
       }}
     >

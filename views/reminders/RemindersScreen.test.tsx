@@ -151,6 +151,16 @@ describe('permission', () => {
     expect(await notifications.getScheduled()).toMatchObject([{ date: '2027-03-01' }]);
   });
 
+  test('counts as denied after a refusal that Android would let the app repeat', async () => {
+    const { notifications } = await openReminders({}, 'undetermined');
+    notifications.promptResult = 'undetermined';
+    await startReminder('2027-03-01');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Notifications off – open Settings')).toBeOnTheScreen();
+  });
+
   test('is offered for imported reminders', async () => {
     const { notifications } = await openReminders({ reminders: [buildReminder()] }, 'undetermined');
 
