@@ -7,12 +7,14 @@ import { isContentCovered, Lock } from '../core/lock/Lock';
 import { LockContext } from '../hooks/useLock';
 import { useObservable } from '../hooks/useObservable';
 import { useOpenSheets } from '../hooks/useOpenSheets';
-import { useServices } from '../hooks/useServices';
+import { ServicesContext, useServices } from '../hooks/useServices';
+import type { Services } from '../services';
 import { LockGate } from '../views/lock/LockGate';
 
 export function LockProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
   const [lock] = useState(() => new Lock(services));
+  const [guardedServices] = useState(() => deferDialogs(services, lock));
   const state = useObservable(lock.state);
   const isLocked = state.status !== 'unlocked';
   const isCovered = isContentCovered(state);
@@ -31,11 +33,24 @@ export function LockProvider({ children }: { children: ReactNode }): ReactElemen
         collapsable={false}
         style={[{ flex: 1 }, isCovered && { opacity: 0, pointerEvents: 'none' }]}
       >
-        {hasUnlocked && children}
+        <ServicesContext value={guardedServices}>{hasUnlocked && children}</ServicesContext>
       </View>
       {isCovered && <LockGate />}
     </LockContext>
   );
+}
+
+/** A task that ends behind the gate may ask a question, and a system dialog would show above it. */
+function deferDialogs(services: Services, lock: Lock): Services {
+  return {
+    ...services,
+    dialogs: {
+      async showDialog(request) {
+        await lock.waitUntilUncovered();
+        return services.dialogs.showDialog(request);
+      },
+    },
+  };
 }
 
 /** With the lock on, hides the app in the app switcher, including the dialogs above it. */

@@ -1,7 +1,8 @@
 // The stack of all screens.
 
-import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootParamList } from '../constants/routes';
@@ -44,6 +45,8 @@ export function RootNavigator(): ReactElement {
         // A detached screen gets `display: none`, where FlashList measures rows as 0 high and mounts all.
         detachPreviousScreen: false,
         animation: isMotionReduced ? 'none' : 'slide_from_right',
+        // By default, the back swipe is off when there is no animation.
+        gestureEnabled: Platform.OS === 'ios',
       }}
     >
       {isOnboarded ? (
@@ -64,7 +67,10 @@ export function RootNavigator(): ReactElement {
 
       <Stack.Group
         // A downward swipe would compete with the scrolling and zooming in these screens.
-        screenOptions={{ ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false }}
+        screenOptions={{
+          animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+          gestureEnabled: false,
+        }}
       >
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
         <Stack.Screen name="EventEditor" component={EventEditorScreen} />

@@ -5,9 +5,9 @@ import type { Control, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { getUserMessage } from '../core/errors';
 import { PlusRequiredError } from '../core/subscription/limits';
+import { useAppCore } from './useAppCore';
 import { useAppNavigation } from './useAppNavigation';
 import { usePlanGuard } from './usePlus';
-import { useServices } from './useServices';
 
 export interface Editor<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -26,7 +26,7 @@ export function useEditor<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   onSubmit: (values: Output) => Promise<void>,
 ): Editor<Values, Output> {
-  const { system } = useServices();
+  const { repository, services } = useAppCore();
   const navigation = useAppNavigation();
   const guardByPlan = usePlanGuard();
   const isBusyRef = useRef(false);
@@ -57,8 +57,10 @@ export function useEditor<Values extends FieldValues, Output>(
   function submitForm(): void {
     runTask(
       form.handleSubmit(async (values) => {
+        const previousRecords = repository.records.getValue();
         await onSubmit(values);
-        system.playHaptic();
+        // `onSubmit` commits nothing if the user declines its confirmation.
+        if (repository.records.getValue() !== previousRecords) services.system.playHaptic();
       }),
     );
   }

@@ -1,7 +1,5 @@
 // Calendar dates are text, never instants, so no time zone can shift them.
 
-import dayjs from 'dayjs';
-
 import { MIN_YEAR } from '../constants/limits';
 
 /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. Chronological order is text order. */
@@ -24,13 +22,16 @@ export const MONTH_NAMES = [
   'December',
 ] as const;
 
+const MIN_DAYS_PER_MONTH = 28;
 const CALENDAR_DATE = /^\d{4}(-\d{2}){0,2}$/;
 
 export function isCalendarDate(text: string): boolean {
   if (!CALENDAR_DATE.test(text)) return false;
-  const [year = 0, month = 1, day = 1] = text.split('-').map(Number);
-  const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
-  return year >= MIN_YEAR && month >= 1 && month <= 12 && day >= 1 && day <= dayCount;
+  const year = Number(text.slice(0, 4));
+  const month = Number(text.slice(5, 7) || 1);
+  const day = Number(text.slice(8) || 1);
+  if (year < MIN_YEAR || month < 1 || month > 12 || day < 1) return false;
+  return day <= MIN_DAYS_PER_MONTH || day <= new Date(Date.UTC(year, month, 0)).getUTCDate();
 }
 
 export function hasDayPrecision(date: CalendarDate): boolean {
@@ -39,7 +40,9 @@ export function hasDayPrecision(date: CalendarDate): boolean {
 
 /** Returns the date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date): CalendarDate {
-  return dayjs(instant).format('YYYY-MM-DD');
+  const month = String(instant.getMonth() + 1).padStart(2, '0');
+  const day = String(instant.getDate()).padStart(2, '0');
+  return `${instant.getFullYear()}-${month}-${day}`;
 }
 
 /** Returns local noon on the first day of `date`. No daylight saving change moves noon's date. */

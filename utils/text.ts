@@ -53,6 +53,10 @@ export function countCharacters(text: string): number {
   return Array.from(text.normalize('NFC')).length;
 }
 
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || countCharacters(text) <= maxLength;
+}
+
 /** Orders text for people: ignoring case and accents, with "Lot 2" before "Lot 10". */
 export function compareNaturally(text: string, otherText: string): number {
   return naturalCollator.compare(text, otherText);

@@ -135,3 +135,15 @@ test('stays off after it was turned off and the app relaunched', async () => {
 
   expect(relaunchedLock.state.getValue().isEnabled).toBe(false);
 });
+
+test('resolves waitUntilUncovered only after unlocking', async () => {
+  const { services, lock, getState } = await setUpEnabledLock();
+  await leaveAndReturn(services, 61_000);
+  const statusAtResolution = lock.waitUntilUncovered().then(() => getState().status);
+  await yieldToEventLoop();
+
+  services.authentication.result = 'success';
+  await lock.requestUnlock();
+
+  expect(await statusAtResolution).toBe('unlocked');
+});

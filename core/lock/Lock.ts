@@ -56,6 +56,19 @@ export class Lock {
     return this.services.system.subscribeToLifecycle((state) => this.handleLifecycle(state));
   }
 
+  /** Resolves at once if the content is visible, and otherwise when it next is. */
+  waitUntilUncovered(): Promise<void> {
+    return new Promise((resolve) => {
+      const resolveIfUncovered = (): void => {
+        if (isContentCovered(this.state.getValue())) return;
+        unsubscribe();
+        resolve();
+      };
+      const unsubscribe = this.state.subscribe(resolveIfUncovered);
+      resolveIfUncovered();
+    });
+  }
+
   async requestUnlock(): Promise<void> {
     this.updateState({ status: 'authenticating' });
     const result = await this.promptOwner('Unlock Vitrine');

@@ -21,6 +21,12 @@ declare global {
 // The sheet library calls this method, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// react-native-web ignores `thumbColor` on a switch that is on, and paints it teal.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>[style*="rgb(0, 150, 136)"] { background-color: white !important }</style>',
+);
+
 export async function createRoot(): Promise<ComponentType> {
   const options = readPreviewOptions();
   const fakes = createFakeServices({ billing: options.billing });

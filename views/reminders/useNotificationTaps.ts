@@ -2,7 +2,6 @@
 
 import { useEffect } from 'react';
 
-import { isContentCovered } from '../../core/lock/Lock';
 import { useAppCore } from '../../hooks/useAppCore';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLock } from '../../hooks/useLock';
@@ -12,24 +11,13 @@ export function useNotificationTaps(): void {
   const navigation = useAppNavigation();
   const lock = useLock();
 
-  useEffect(() => {
-    let tappedId: string | undefined;
-
-    function openTappedReminder(): void {
-      if (tappedId === undefined || isContentCovered(lock.state.getValue())) return;
-      const reminder = repository.records.getValue().reminders.getById(tappedId);
-      tappedId = undefined;
-      if (reminder) navigation.push('ReminderEditor', { reminderId: reminder.id });
-    }
-
-    const unsubscribeFromLock = lock.state.subscribe(openTappedReminder);
-    const unsubscribeFromTaps = services.notifications.subscribeToTaps((id) => {
-      tappedId = id;
-      openTappedReminder();
-    });
-    return () => {
-      unsubscribeFromLock();
-      unsubscribeFromTaps();
-    };
-  }, [services, repository, navigation, lock]);
+  useEffect(
+    () =>
+      services.notifications.subscribeToTaps(async (reminderId) => {
+        await lock.waitUntilUncovered();
+        const reminder = repository.records.getValue().reminders.getById(reminderId);
+        if (reminder) navigation.push('ReminderEditor', { reminderId });
+      }),
+    [services, repository, navigation, lock],
+  );
 }
