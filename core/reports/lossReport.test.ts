@@ -14,7 +14,7 @@ const DATASET = {
     buildCollection({ id: 'jewelry', name: 'Jewelry', policyNumber: 'J-2' }),
   ],
   items: [
-    buildItem({ id: DEFAULT_ITEM_ID, serialNumber: 'AN-2648' }),
+    buildItem({ id: DEFAULT_ITEM_ID, title: 'Diver', serialNumber: 'AN-2648' }),
     buildItem({ id: 'ring', collectionId: 'jewelry', title: 'Ring' }),
   ],
   events: [buildEvent({ id: 'appraisal', type: 'appraised' }), buildEvent({ id: 'service' })],
@@ -61,9 +61,9 @@ test('prints each item’s policy when the items belong to several collections',
 
 test('attaches photos, receipts and appraisal documents, but no service record', async () => {
   expect((await printLossText()).match(/^Item 1 · .* \d$/gm)).toEqual([
-    'Item 1 · Photo 1',
-    'Item 1 · Condition photo 1',
-    'Item 1 · Receipt 1',
-    'Item 1 · Appraised · May 18, 2024 · Document 1',
+    'Item 1 · Diver · Photo 1',
+    'Item 1 · Diver · Condition photo 1',
+    'Item 1 · Diver · Receipt 1',
+    'Item 1 · Diver · Appraised · May 18, 2024 · Document 1',
   ]);
 });

@@ -11,6 +11,7 @@ import { getItemHistory } from './itemHistory';
 import { type Block, createGap } from './layout/blocks';
 import type { ReportContent, ReportContext } from './reportContent';
 import {
+  type CaptionedPhoto,
   createFieldList,
   createGalleryRows,
   createSection,
@@ -52,11 +53,16 @@ function* generateBodyBlocks(
   loss: Loss,
   items: readonly Item[],
 ): Generator<Block> {
-  yield* createTextSection('What happened', loss.account, context.column);
+  const { column } = context;
+  yield* createTextSection('What happened', loss.account, column);
   yield createGap(16);
   const entries = items.map((item, index) => getLossEntry(context, loss, item, index + 1));
   for (const entry of entries) yield createItemEntry(context, entry);
-  for (const entry of entries) yield* createEvidenceSection(context, entry);
+
+  const photos = entries.flatMap((entry) => getEntryPhotos(context, entry));
+  yield* createSection('Photos', column, createGalleryRows(photos, 'photos', column));
+  const documents = entries.flatMap((entry) => getEntryDocuments(context, entry));
+  yield* createSection('Documents', column, createGalleryRows(documents, 'documents', column));
 }
 
 function getLossEntry(
@@ -80,28 +86,29 @@ function getLossEntry(
   };
 }
 
-/** Prints the item's photos, its receipts, and the documents of its acquisition and appraisals. */
-function createEvidenceSection(
-  { records, formatter, column }: ReportContext,
+function getEntryPhotos({ records }: ReportContext, entry: ItemEntry): CaptionedPhoto[] {
+  const { photos, conditionPhotos } = getItemHistory(records, entry.item.id);
+  const reference = formatItemReference(entry);
+  return [
+    ...numberPhotos(photos, `${reference} · Photo`),
+    ...numberPhotos(conditionPhotos, `${reference} · Condition photo`),
+  ];
+}
+
+/** Returns the item's receipts, and the documents of its acquisition and appraisals. */
+function getEntryDocuments(
+  { records, formatter }: ReportContext,
   entry: ItemEntry,
-): Block[] {
-  const { photos, conditionPhotos, receipts, timeline } = getItemHistory(records, entry.item.id);
-  const itemLabel = `Item ${entry.itemNumber}`;
+): CaptionedPhoto[] {
+  const { receipts, timeline } = getItemHistory(records, entry.item.id);
+  const reference = formatItemReference(entry);
   const eventDocuments = timeline
     .filter(({ event }) => event.type === 'acquired' || event.type === 'appraised')
     .flatMap(({ event, documents }) =>
       numberPhotos(
         documents,
-        joinDetails([itemLabel, formatEventCaption(formatter, event), 'Document']),
+        joinDetails([reference, formatEventCaption(formatter, event), 'Document']),
       ),
     );
-  const galleryPhotos = [
-    ...numberPhotos(photos, `${itemLabel} · Photo`),
-    ...numberPhotos(conditionPhotos, `${itemLabel} · Condition photo`),
-  ];
-  const documents = [...numberPhotos(receipts, `${itemLabel} · Receipt`), ...eventDocuments];
-  return createSection(formatItemReference(entry), column, [
-    ...createGalleryRows(galleryPhotos, 'photos', column),
-    ...createGalleryRows(documents, 'documents', column),
-  ]);
+  return [...numberPhotos(receipts, `${reference} · Receipt`), ...eventDocuments];
 }
