@@ -2,6 +2,7 @@
 
 import type { Services } from '../services';
 import { type AppCore, createAppCore, getInitialSettings } from './appCore';
+import { deleteUncommittedPhotos } from './backup/pendingPhotos';
 import { classifyWriteError, StorageFullError } from './storage/diskSpace';
 import { recoverStore } from './storage/recovery';
 import { NewerSchemaError, UnreadableStoreError } from './storage/storeLayout';
@@ -9,12 +10,14 @@ import { deleteTemporaryFiles } from './storage/temporaryFiles';
 
 export type LaunchFailure = 'unreadableStore' | 'newerSchema' | 'storageFull';
 
-export type LaunchResult = { core: AppCore } | { failure: LaunchFailure };
+type LaunchResult = { core: AppCore } | { failure: LaunchFailure };
 
 export function launchCore(services: Services): LaunchResult {
   deleteTemporaryFiles(services.files);
   try {
-    return { core: openOrRecoverStore(services) };
+    const core = openOrRecoverStore(services);
+    deleteUncommittedPhotos(core);
+    return { core };
   } catch (error) {
     if (error instanceof NewerSchemaError) return { failure: 'newerSchema' };
     if (error instanceof UnreadableStoreError) return { failure: 'unreadableStore' };

@@ -2,13 +2,13 @@
 
 import { JSONParser, type JsonTypes, TokenType } from '@streamparser/json';
 
+import { MAX_RECORD_COUNT } from '../storage/recordLimit';
 import { TABLE_NAMES, type TableName } from '../storage/records';
 import { BackupFileError, type RecordLocation } from './errors';
 import {
   MAX_NESTING_DEPTH,
   MAX_PHOTO_BYTE_COUNT,
   MAX_RECORD_BYTE_COUNT,
-  MAX_RECORD_COUNT,
   MAX_RECORD_TOKEN_COUNT,
 } from './limits';
 
@@ -18,6 +18,9 @@ const EMITTED_PATHS = [
   ...TABLE_NAMES.map((tableName) => `$.${tableName}.*`),
 ];
 
+/** Holds the longest text. Unbuffered, the parser decodes it in pieces and drops U+FEFF as a BOM. */
+const STRING_BUFFER_BYTE_COUNT = 64 * 1024;
+
 export const NOT_A_BACKUP_DETAIL = 'This is JSON, but it is not a Vitrine export.';
 
 export class BackupStreamParser {
@@ -25,7 +28,11 @@ export class BackupStreamParser {
   readonly header: Record<string, unknown> = {};
   /** The top-level keys whose value is an array. */
   readonly arrayKeys = new Set<unknown>();
-  private readonly parser = new JSONParser({ paths: EMITTED_PATHS, keepStack: false });
+  private readonly parser = new JSONParser({
+    paths: EMITTED_PATHS,
+    keepStack: false,
+    stringBufferSize: STRING_BUFFER_BYTE_COUNT,
+  });
   private completedRecords: RecordLocation[] = [];
   private recordCount = 0;
   private depth = 0;

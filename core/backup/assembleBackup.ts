@@ -11,7 +11,7 @@ export interface NamedPart extends BackupPart {
   fileName: string;
 }
 
-export type PhotoWithoutFile = Omit<Photo, 'filePath'>;
+type PhotoWithoutFile = Omit<Photo, 'filePath'>;
 
 export interface Backup {
   exportedAt: string;

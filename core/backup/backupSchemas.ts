@@ -16,6 +16,7 @@ import {
 } from '../records/schemas';
 import { MAX_PART_COUNT, MAX_PHOTO_BYTE_COUNT } from './limits';
 
+const TIMESTAMP_MESSAGE = 'Expected a time such as 2027-01-04T18:30:00Z';
 const LOCAL_TIME_MESSAGE = 'Expected a local time such as 2027-02-01T09:00:00';
 
 const TYPE_LABELS: Record<string, string> = {
@@ -36,8 +37,10 @@ const timeTextSchema = z
 
 /** Stored timestamps are compared as text, so all take one form. */
 const timestampSchema = timeTextSchema
-  .pipe(z.iso.datetime({ offset: true, error: 'Expected a time such as 2027-01-04T18:30:00Z' }))
-  .transform((text) => new Date(text).toISOString());
+  .pipe(z.iso.datetime({ offset: true, error: TIMESTAMP_MESSAGE }))
+  .transform((text) => new Date(text).toISOString())
+  // An offset can move the year 9999 into a five-digit year, which no later import would accept.
+  .pipe(z.iso.datetime(TIMESTAMP_MESSAGE));
 
 const amountSchema = z
   .number()
@@ -139,7 +142,7 @@ export const RECORD_SCHEMAS = {
   }),
 };
 
-export type ParsedObject<Output> = { data: Output } | { fieldName: string; reason: string };
+type ParsedObject<Output> = { data: Output } | { fieldName: string; reason: string };
 
 /** Parses `value`, treating its null fields as absent. `reason` is worded for the user. */
 export function parseBackupObject<Output>(

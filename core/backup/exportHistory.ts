@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Preference, Preferences } from '../storage/Preferences';
 import { type Records, TABLE_NAMES } from '../storage/records';
 
-export const LARGE_IMPORT_ITEM_COUNT = 25;
+const LARGE_IMPORT_ITEM_COUNT = 25;
 export const EXPORT_INTERVAL_DAYS = 30;
 
 const exportHistorySchema = z.object({

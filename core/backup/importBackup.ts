@@ -1,6 +1,6 @@
 // Previews and commits a validated backup, as one change set.
 
-import type { Files } from '../../services/files';
+import type { FilePath, Files } from '../../services/files';
 import type { AppCore } from '../appCore';
 import { UserFacingError } from '../errors';
 import { getStagingPath } from '../photos/photoPaths';
@@ -18,6 +18,7 @@ import {
 } from '../storage/records';
 import type { Backup } from './assembleBackup';
 import { recordImport } from './exportHistory';
+import { PENDING_PHOTO_PATHS } from './pendingPhotos';
 
 export type ImportMode = 'merge' | 'replace';
 
@@ -52,18 +53,22 @@ export function previewImport(records: Records, files: Files, backup: Backup): I
 
 /** The free limits do not apply. If it rejects, nothing has changed and it can be called again. */
 export async function importBackup(core: AppCore, backup: Backup, mode: ImportMode): Promise<void> {
-  const { clock, files } = core.services;
+  const { preferences, services } = core;
+  const { clock, files } = services;
+  const photoPaths = backup.dataset.photos.map(({ filePath }) => filePath);
   await core.commitOperation(({ records }) => {
-    assertFilesExist(files, backup.dataset.photos);
+    assertFilesExist(files, photoPaths);
+    preferences.setValue(PENDING_PHOTO_PATHS, photoPaths);
     const { dataset } = previewImport(records, files, backup);
     const result = mode === 'merge' ? mergeWithStoredRows(records, dataset) : dataset;
     return { ...diffRecords(records, rebuildDerivedFields(result)), settings: { onboarded: true } };
   });
-  recordImport(core.preferences, clock.getNow(), backup.dataset.items.length);
+  preferences.setValue(PENDING_PHOTO_PATHS, []);
+  recordImport(preferences, clock.getNow(), backup.dataset.items.length);
 }
 
-function assertFilesExist(files: Files, photos: readonly Photo[]): void {
-  for (const { filePath } of photos) {
+function assertFilesExist(files: Files, photoPaths: readonly FilePath[]): void {
+  for (const filePath of photoPaths) {
     if (files.hasFile(getStagingPath(filePath)) || files.hasFile(filePath)) continue;
     throw new UserFacingError(`No staged file exists for ${filePath}`, 'Choose the file again');
   }

@@ -13,8 +13,9 @@ import {
 import { createTestCore, createTestServices } from '../../dev/testing/createTestCore';
 import { readStoredState } from '../../dev/testing/storageState';
 import { AbortError } from '../../utils/async';
+import { MAX_RECORD_COUNT } from '../storage/recordLimit';
 import { BackupFileError } from './errors';
-import { MAX_RECORD_BYTE_COUNT, MAX_RECORD_COUNT } from './limits';
+import { MAX_RECORD_BYTE_COUNT } from './limits';
 import { CHUNK_BYTE_COUNT } from './readPart';
 
 type BackupJson = ReturnType<typeof parseJsonFile>;
@@ -117,6 +118,7 @@ test.each<[string, (json: BackupJson) => unknown]>([
   ['not valid base64', (json) => (json.photos[2].base64 = '')],
   ['far more fields', (json) => (json.items[0].extra = Array(10_000).fill(0))],
   ['larger than 20 MB', (json) => (json.photos[0].base64 = 'A'.repeat(27_000_000))],
+  ['Expected a time such as', (json) => (json.items[0].createdAt = '9999-12-31T23:00:00-05:00')],
   ['A record is too large', (json) => (json.note = 'A'.repeat(MAX_RECORD_BYTE_COUNT + 1_000_000))],
 ])('names the cause: %s', async (expectedCause, editJson) => {
   expect(await readRefusal(editBackup(editJson))).toContain(expectedCause);

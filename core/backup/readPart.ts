@@ -14,7 +14,7 @@ import { BackupStreamParser, NOT_A_BACKUP_DETAIL } from './BackupStreamParser';
 import { BackupFileError, createRecordError, quoteText, type RecordLocation } from './errors';
 import { BACKUP_SCHEMA_VERSION } from './limits';
 
-/** The parser blocks JavaScript for one chunk, which takes about a frame. */
+/** Parsing a chunk blocks JavaScript. A smaller one spends more time yielding than reading photos. */
 export const CHUNK_BYTE_COUNT = 256 * 1024;
 
 type ParsedRows = { [Name in TableName]: z.output<(typeof RECORD_SCHEMAS)[Name]>[] };

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import { CATEGORIES, EVENT_TYPES } from '../../constants/enums';
-import { MAX_AMOUNT_CENTS } from '../../constants/limits';
+import {
+  MAX_AMOUNT_CENTS,
+  MAX_CUSTOM_FIELD_COUNT,
+  MAX_LINE_LENGTH,
+  MAX_NOTES_LENGTH,
+} from '../../constants/limits';
 import { buildLinkedDataset } from '../../dev/data/buildLinkedDataset';
 import {
   buildCollection,
@@ -11,11 +16,19 @@ import {
   buildReminder,
   buildValueEntry,
 } from '../../dev/data/builders';
-import { exportFiles, importFiles } from '../../dev/testing/backupFiles';
+import { exportDataset, exportFiles, importFiles, readFiles } from '../../dev/testing/backupFiles';
 import { createTestCore, createTestServices } from '../../dev/testing/createTestCore';
 import { readStoredState } from '../../dev/testing/storageState';
 import { deriveStatus } from '../records/status';
+import type { Item } from '../records/types';
+import { MAX_RECORD_COUNT } from '../storage/recordLimit';
 import { createDataset } from '../storage/records';
+import {
+  MAX_PART_BYTE_COUNT,
+  MAX_PART_COUNT,
+  MAX_PHOTO_BYTE_COUNT,
+  MAX_RECORD_BYTE_COUNT,
+} from './limits';
 
 const text = fc
   .string({ unit: 'binary', maxLength: 30 })
@@ -74,6 +87,52 @@ test('round-trips every stored field', async () => {
   await importFiles(target, await exportFiles(source), 'replace');
 
   expect(readStoredState(target.services)).toEqual(readStoredState(source));
+});
+
+async function roundTripItem(item: Item) {
+  const files = await exportDataset({ collections: [buildCollection()], items: [item] });
+  const { dataset } = await readFiles(createTestServices(), files);
+  return dataset.items[0];
+}
+
+test.each([
+  ['control characters', 'a\u0000\u001f\r\nb'],
+  ['an unpaired surrogate', 'a\ud83db'],
+  ['a zero-width no-break space', 'a\ufeffb'],
+])('round-trips text with %s', async (_, description) => {
+  const item = buildItem({ description });
+
+  expect(await roundTripItem(item)).toEqual(item);
+});
+
+test('round-trips an item with the most and the longest custom fields', async () => {
+  const customField = {
+    label: '💎'.repeat(MAX_LINE_LENGTH),
+    value: '💎'.repeat(MAX_NOTES_LENGTH),
+    showInReports: true,
+  };
+  const item = buildItem({ customFields: Array(MAX_CUSTOM_FIELD_COUNT).fill(customField) });
+
+  expect(await roundTripItem(item)).toEqual(item);
+});
+
+test('round-trips a photo of the largest size', async () => {
+  const photo = buildPhoto();
+  const item = buildItem({ id: photo.itemId });
+  const source = createTestServices({
+    dataset: { collections: [buildCollection()], items: [item], photos: [photo] },
+  });
+  source.files.writeBytes(photo.filePath, new Uint8Array(MAX_PHOTO_BYTE_COUNT));
+
+  const { dataset } = await readFiles(createTestServices(), await exportFiles(source));
+
+  expect(dataset.photos).toHaveLength(1);
+});
+
+test('accepts as many parts as the largest possible export has', () => {
+  const photosPerPart = Math.floor(MAX_PART_BYTE_COUNT / MAX_RECORD_BYTE_COUNT);
+
+  expect(MAX_RECORD_COUNT / photosPerPart).toBeLessThan(MAX_PART_COUNT);
 });
 
 test('round-trips random data sets at any part size, with the parts in reverse order', async () => {

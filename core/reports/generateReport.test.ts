@@ -11,7 +11,8 @@ import {
 } from '../../dev/testing/generateTestReport';
 import { AbortError, TimeoutError } from '../../utils/async';
 import { StorageFullError } from '../storage/diskSpace';
-import { generateReport, REPORT_DIRECTORY, type ReportProgress } from './generateReport';
+import { REPORT_DIRECTORY } from '../storage/temporaryFiles';
+import { generateReport, type ReportProgress } from './generateReport';
 import { PRINT_TIMEOUT_MS } from './printQueue';
 import { MAX_PART_BYTE_COUNT, MAX_PART_PAGE_COUNT } from './reportParts';
 

@@ -7,7 +7,7 @@ import { type CalendarDate, getLocalDate } from '../../utils/calendarDates';
 import { createFileName } from '../../utils/fileNames';
 import type { AppCore } from '../appCore';
 import { classifyWriteError } from '../storage/diskSpace';
-import { attemptDeletion } from '../storage/temporaryFiles';
+import { attemptDeletion, REPORT_DIRECTORY } from '../storage/temporaryFiles';
 import { assertAllowedByPlan } from '../subscription/limits';
 import { createInventoryContent } from './inventoryReport';
 import type { Block } from './layout/blocks';
@@ -48,7 +48,7 @@ export interface ReportProgress extends Progress {
   unit: 'photo' | 'page';
 }
 
-export interface GenerationOptions {
+interface GenerationOptions {
   signal?: AbortSignal;
   onProgress?: (progress: ReportProgress) => void;
 }
@@ -61,9 +61,7 @@ interface Job extends GenerationOptions {
   directoryPath: FilePath;
 }
 
-export const REPORT_DIRECTORY = 'cache/reports' satisfies FilePath;
-
-export const PAYWALL_REASONS: Record<ReportRequest['kind'], PaywallReason> = {
+const PAYWALL_REASONS: Record<ReportRequest['kind'], PaywallReason> = {
   inventory: 'inventoryPdf',
   provenance: 'provenancePdf',
   loss: 'lossPdf',

@@ -7,7 +7,7 @@ import { createPlaceholder, type ImageShape, type ImageSource, padBlock } from '
 import type { GetImageBase64 } from './layout/html';
 import type { Page } from './layout/paginate';
 
-export const MAX_REPORT_IMAGE_SIDE_PX = 1200;
+const MAX_REPORT_IMAGE_SIDE_PX = 1200;
 const IMAGE_QUALITY = 0.7;
 
 /** The file to inline for each image key. An unreadable photo has no entry. */

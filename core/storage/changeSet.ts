@@ -23,10 +23,8 @@ export function mergeChangeSets(changeSets: readonly ChangeSet[]): ChangeSet {
   const deletedFilePaths: FilePath[] = [];
 
   for (const changeSet of changeSets) {
-    for (const tableName of TABLE_NAMES) {
-      appendEntries(upserts, changeSet.upserts, tableName);
-      appendEntries(deletes, changeSet.deletes, tableName);
-    }
+    if (changeSet.upserts) appendEntries(upserts, changeSet.upserts);
+    if (changeSet.deletes) appendEntries(deletes, changeSet.deletes);
     Object.assign(settings, changeSet.settings);
     for (const filePath of changeSet.deletedFilePaths ?? []) deletedFilePaths.push(filePath);
   }
@@ -53,9 +51,10 @@ function applyToTable<Name extends TableName>(
 
 function appendEntries(
   target: Partial<Record<TableName, unknown[]>>,
-  source: Partial<Record<TableName, unknown[]>> | undefined,
-  tableName: TableName,
+  source: Partial<Record<TableName, unknown[]>>,
 ): void {
-  // A spread into `push` would exceed the argument limit on a large import.
-  for (const entry of source?.[tableName] ?? []) (target[tableName] ??= []).push(entry);
+  for (const tableName of Object.keys(source) as TableName[]) {
+    // A spread into `push` would exceed the argument limit on a large import.
+    for (const entry of source[tableName] ?? []) (target[tableName] ??= []).push(entry);
+  }
 }

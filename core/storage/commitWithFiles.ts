@@ -4,7 +4,9 @@ import type { FilePath, Files } from '../../services/files';
 import { getStagingPath, getThumbnailPath } from '../photos/photoPaths';
 import type { ChangeSet } from './changeSet';
 import { classifyWriteError } from './diskSpace';
+import { assertRecordLimit } from './recordLimit';
 import type { Repository } from './Repository';
+import { attemptDeletion } from './temporaryFiles';
 
 /** Staged files move in before the commit, and obsolete files are deleted after it. */
 export async function commitWithFiles(
@@ -12,6 +14,7 @@ export async function commitWithFiles(
   files: Files,
   changeSet: ChangeSet,
 ): Promise<void> {
+  assertRecordLimit(repository.records.getValue(), changeSet);
   const movedPaths: FilePath[] = [];
   try {
     for (const { filePath } of changeSet.upserts?.photos ?? []) {
@@ -31,11 +34,7 @@ export async function commitWithFiles(
 
 export function deletePhotoFiles(files: Files, photoPaths: readonly FilePath[]): void {
   for (const photoPath of photoPaths) {
-    try {
-      files.deleteFile(photoPath);
-      files.deleteFile(getThumbnailPath(photoPath));
-    } catch {
-      // The commit has succeeded, and no record refers to the remaining file.
-    }
+    attemptDeletion(() => files.deleteFile(photoPath));
+    attemptDeletion(() => files.deleteFile(getThumbnailPath(photoPath)));
   }
 }

@@ -113,8 +113,8 @@ describe.each(['fail', 'stop'] as const)('with the fault "%s" at each write', (f
     }
   });
 
-  test.each(['delete', 'Delete all data'])(
-    'the launch after %s deletes the files of deleted photos',
+  test.each(['delete', 'Merge', 'Replace all', 'Delete all data'])(
+    'the launch after %s leaves no photo file without a record',
     async (actionName) => {
       for (const { services } of await runWithEachFault(faultKind, ACTIONS[actionName])) {
         const { photos } = readStoredState(services);

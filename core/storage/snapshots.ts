@@ -9,7 +9,7 @@ export const SNAPSHOT_DIRECTORY = 'documents/snapshots' satisfies FilePath;
 /** The sequence number is part of the name, so a launch compares it without opening the file. */
 const SNAPSHOT_FILE_NAME = /^(\d+)-\d+\.json$/;
 
-export interface SnapshotFile {
+interface SnapshotFile {
   path: FilePath;
   sequenceNumber: number;
 }

@@ -5,7 +5,7 @@ import type { Settings } from '../records/types';
 import type { ChangeSet } from './changeSet';
 import { type Dataset, TABLE_NAMES, type TableName } from './records';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 const MANIFEST_KEY = 'manifest';
 const SETTINGS_KEY = 'settings';
 const LOG_KEY_PREFIX = 'log.';

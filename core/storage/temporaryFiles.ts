@@ -4,11 +4,13 @@ import { PICKED_DOCUMENT_DIRECTORY } from '../../services/documentPicker';
 import type { FilePath, Files } from '../../services/files';
 
 export const EXPORT_DIRECTORY = 'cache/exports' satisfies FilePath;
+export const REPORT_DIRECTORY = 'cache/reports' satisfies FilePath;
+export const SPREADSHEET_DIRECTORY = 'cache/spreadsheets' satisfies FilePath;
 
 export const TEMPORARY_DIRECTORIES: readonly FilePath[] = [
   EXPORT_DIRECTORY,
-  'cache/reports',
-  'cache/spreadsheets',
+  REPORT_DIRECTORY,
+  SPREADSHEET_DIRECTORY,
   PICKED_DOCUMENT_DIRECTORY,
   'cache/Camera',
   'cache/DocumentPicker',
@@ -32,6 +34,6 @@ export function attemptDeletion(deleteFiles: () => void): void {
   try {
     deleteFiles();
   } catch {
-    // The cleanup at the next launch tries again.
+    // A remaining file costs only disk space.
   }
 }

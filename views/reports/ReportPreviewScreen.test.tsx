@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { REPORT_DIRECTORY } from '../../core/reports/generateReport';
 import { PRINT_TIMEOUT_MS } from '../../core/reports/printQueue';
+import { REPORT_DIRECTORY } from '../../core/storage/temporaryFiles';
 import { buildItem } from '../../dev/data/builders';
 import { createLotDataset } from '../../dev/data/reportDatasets';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
@@ -94,6 +94,32 @@ test('explains an inventory without owned items', async () => {
   await openInventory(createPlusServices(dataset));
 
   expect(screen.getByText('No items to list')).toBeOnTheScreen();
+});
+
+describe('after Plus lapses', () => {
+  async function retryAfterLapse() {
+    const { billing, printer } = await openWithPrinter('fail');
+    printer.behavior = 'succeed';
+    billing.mode = 'lapsed';
+    billing.emitUpdate();
+    await advanceTime();
+    await pressControl('Retry');
+  }
+
+  test('explains that a report needs Plus', async () => {
+    await retryAfterLapse();
+
+    expect(screen.getByText('PDF reports need Plus')).toBeOnTheScreen();
+  });
+
+  test('creates the report after a purchase', async () => {
+    await retryAfterLapse();
+
+    await pressControl('Get Plus');
+    await pressControl('Subscribe');
+
+    expect(screen.getByRole('button', { name: 'Share / Save' })).toBeOnTheScreen();
+  });
 });
 
 test('says that a photo is missing', async () => {

@@ -15,7 +15,7 @@ interface Bounds extends Column {
   heightPt: number;
 }
 
-export type Alignment = 'left' | 'center' | 'right';
+type Alignment = 'left' | 'center' | 'right';
 
 /** One line of text. */
 export interface TextShape extends Bounds {
@@ -35,10 +35,10 @@ export interface ImageShape extends Bounds, ImageSource {
   kind: 'image';
 }
 
-export type BoxStyleName = 'rule' | 'panel' | 'frame' | 'dot';
+type BoxStyleName = 'rule' | 'panel' | 'frame' | 'dot';
 
 /** A filled rectangle. It is the only shape that a page break may cut. */
-export interface BoxShape extends Bounds {
+interface BoxShape extends Bounds {
   kind: 'box';
   styleName: BoxStyleName;
 }

@@ -3,7 +3,7 @@
 import type { Column } from './blocks';
 
 export const PAPER_SIZES = ['letter', 'a4'] as const;
-export type PaperSize = (typeof PAPER_SIZES)[number];
+type PaperSize = (typeof PAPER_SIZES)[number];
 
 export interface Paper {
   widthPt: number;
