@@ -95,7 +95,7 @@ defineTour('Import', async (app, captureScreen) => {
   await captureScreen('import-complete');
 });
 
-defineTour('Export notice and Delete all data', async (app, captureScreen) => {
+defineTour('Export notice, Delete all data and restore', async (app, captureScreen) => {
   await app.openPreview({ dataset: 'sample' });
   const lastImport = { importedAt: new Date().toISOString(), itemCount: 100 };
   await reloadWithStoreEntry(app, 'preference.exportHistory', JSON.stringify({ lastImport }));
@@ -106,7 +106,15 @@ defineTour('Export notice and Delete all data', async (app, captureScreen) => {
   await app.typeText('Type DELETE to confirm', 'DELETE');
   await captureScreen('delete-all-data');
   await app.pressControl('Delete all data');
-  await app.getControl('Restore from an export').waitFor();
+
+  await app.pressControl('Restore from an export');
+  await app.pickFiles('Choose file', createJsonFile('backup.json', BACKUP));
+  await app.getText('Ready to import').waitFor();
+  await captureScreen('import-review-new-phone');
+  await app.pressControl('Import');
+  await app.pressControl('Done');
+  await app.getText('Set up this phone').waitFor();
+  await captureScreen('restore-checklist');
 });
 
 defineTour('Recovery', async (app, captureScreen) => {

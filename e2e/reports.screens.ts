@@ -58,6 +58,16 @@ defineTour('Report Preview states', async (app, captureScreen) => {
   await openReport(app, /^Inventory PDF/);
   await app.getText(/^Writing/).waitFor();
   await captureScreen('report-progress');
+
+  await app.page.evaluate(() => {
+    window.vitrineFakes.billing.mode = 'lapsed';
+    window.vitrineFakes.billing.emitUpdate();
+  });
+  await app.pressControl('Report options');
+  await app.pressControl('A4', 'radio');
+  await app.pressControl('Done');
+  await app.getText('PDF reports need Plus').waitFor();
+  await captureScreen('report-needs-plus');
 });
 
 defineTour('Split report', async (app, captureScreen) => {

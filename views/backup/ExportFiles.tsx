@@ -84,7 +84,7 @@ export function ExportFiles({ result, onConfirmed }: ExportFilesProps): ReactEle
       </ScreenScrollView>
       {isEveryPartShared && (
         <BottomBar background="surface">
-          <Text variant="caption" isSecondary textAlign="center">
+          <Text variant="caption" isSecondary textAlign="center" maxFontSizeMultiplier={1.5}>
             Vitrine can’t tell if it arrived. Check, then confirm.
           </Text>
           <Button

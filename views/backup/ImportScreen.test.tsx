@@ -52,10 +52,25 @@ test('stays on the first step when the picker is cancelled', async () => {
   expect(screen.getByRole('button', { name: 'Choose file' })).toBeEnabled();
 });
 
-test('names the missing parts and imports without their photos', async () => {
+test('names the missing parts', async () => {
+  const [firstPart, , thirdPart] = await exportDataset(dataset, ONE_PHOTO_PER_PART);
+
+  await renderReview([thirdPart, firstPart]);
+
+  expect(screen.getByText('Parts 2 and 4 of 4 are missing')).toBeOnTheScreen();
+});
+
+test('counts the missing parts if they are too many to name', async () => {
+  const [firstPart] = await exportDataset(generateDataset(3), ONE_PHOTO_PER_PART);
+
+  await renderReview([firstPart]);
+
+  expect(screen.getByText('12 of 13 parts are missing, starting with part 2')).toBeOnTheScreen();
+});
+
+test('imports without the photos of the missing parts', async () => {
   const [firstPart, , thirdPart] = await exportDataset(dataset, ONE_PHOTO_PER_PART);
   const services = await renderReview([thirdPart, firstPart]);
-  expect(screen.getByText('Parts 2, 4 of 4 are missing')).toBeOnTheScreen();
 
   await pressControl('Import without 2 photos');
 

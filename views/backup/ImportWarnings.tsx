@@ -9,6 +9,8 @@ import { quoteText } from '../../core/backup/errors';
 import type { ImportMode, ImportPreview } from '../../core/backup/importBackup';
 import { useFormatter } from '../../hooks/useAppCore';
 
+const MAX_LISTED_PART_COUNT = 10;
+
 interface ImportWarningsProps {
   backup: Backup;
   preview: ImportPreview;
@@ -25,12 +27,8 @@ export function ImportWarnings({
   const warnings: { title: string; message: string }[] = [];
 
   if (missingPartNumbers.length > 0) {
-    const partNumbers = `${missingPartNumbers.join(', ')} of ${partCount}`;
     warnings.push({
-      title:
-        missingPartNumbers.length === 1
-          ? `Part ${partNumbers} is missing`
-          : `Parts ${partNumbers} are missing`,
+      title: formatMissingParts(missingPartNumbers, partCount),
       message:
         unavailablePhotoCount > 0
           ? `Choose all parts together, or go on without ${unavailablePhotos}. Photos this phone still has are kept.`
@@ -59,8 +57,17 @@ export function ImportWarnings({
   return (
     <View gap={8}>
       {warnings.map((warning) => (
-        <Banner key={warning.title} icon="warning-outline" {...warning} />
+        <Banner key={warning.title} tint="accent" icon="warning-outline" {...warning} />
       ))}
     </View>
   );
+}
+
+function formatMissingParts(partNumbers: readonly number[], partCount: number): string {
+  const lastPart = `${partNumbers.at(-1)} of ${partCount}`;
+  if (partNumbers.length === 1) return `Part ${lastPart} is missing`;
+  if (partNumbers.length > MAX_LISTED_PART_COUNT) {
+    return `${partNumbers.length} of ${partCount} parts are missing, starting with part ${partNumbers[0]}`;
+  }
+  return `Parts ${partNumbers.slice(0, -1).join(', ')} and ${lastPart} are missing`;
 }

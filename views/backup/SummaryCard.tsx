@@ -1,6 +1,7 @@
 // The card at the top of an export or import, with a title and a row of counts.
 
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import { Text } from '../../components/Text';
@@ -16,6 +17,8 @@ const COUNT_LABELS: readonly [tableName: TableName, singular: string][] = [
   ['reminders', 'Reminder'],
 ];
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
+
 interface SummaryCardProps {
   title: string;
   subtitle: string;
@@ -24,6 +27,7 @@ interface SummaryCardProps {
 
 export function SummaryCard({ title, subtitle, counts }: SummaryCardProps): ReactElement {
   const { formatCount, formatInteger } = useFormatter();
+  const columnWidth = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33%';
   return (
     <View padding={16} gap={14} borderRadius="$card" backgroundColor="$accentSubtle">
       <View gap={2}>
@@ -40,7 +44,7 @@ export function SummaryCard({ title, subtitle, counts }: SummaryCardProps): Reac
             role="group"
             aria-label={formatCount(counts[tableName], label.toLowerCase())}
             paddingRight={4}
-            style={{ minWidth: '33%' }}
+            style={{ minWidth: columnWidth }}
           >
             <Text variant="heading" fontSize={20} lineHeight={26} isTabular>
               {formatInteger(counts[tableName])}

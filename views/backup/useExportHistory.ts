@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useAppCore';
 import { usePreference } from '../../hooks/usePreference';
 import { getLocalDate } from '../../utils/calendarDates';
 
-export interface ExportHistoryState {
+interface ExportHistoryState {
   history: ExportHistory;
   /** "Last export Jan 4, 2027" or "Not exported yet". */
   lastExportText: string;

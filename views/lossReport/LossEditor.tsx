@@ -3,6 +3,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { DateField } from '../../components/form/DateField';
 import { EditorScreen, EditorScrollView } from '../../components/form/EditorScreen';
@@ -111,6 +112,8 @@ export function LossEditor({
             placeholder="Optional"
             autoCapitalize="characters"
             autoCorrect={false}
+            returnKeyType="done"
+            onSubmitEditing={Keyboard.dismiss}
           />
         </Group>
         <LossPdfButton

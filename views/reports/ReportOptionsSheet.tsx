@@ -1,6 +1,7 @@
 // Edits a report's remembered options. Closing the sheet in any way applies them.
 
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { View } from 'tamagui';
 
 import { Button } from '../../components/Button';
@@ -66,6 +67,7 @@ export function ReportOptionsSheet({
           maxLength={MAX_LINE_LENGTH}
           autoCapitalize="words"
           autoComplete="name"
+          {...(!collection && { returnKeyType: 'done', onSubmitEditing: Keyboard.dismiss })}
         />
         {collection && (
           <InputField
@@ -76,6 +78,8 @@ export function ReportOptionsSheet({
             maxLength={MAX_LINE_LENGTH}
             autoCapitalize="characters"
             autoCorrect={false}
+            returnKeyType="done"
+            onSubmitEditing={Keyboard.dismiss}
           />
         )}
       </Group>

@@ -95,6 +95,7 @@ function FinishedReport({
       {missingPhotoCount > 0 && (
         <View paddingHorizontal="$screen" paddingBottom={8}>
           <Banner
+            tint="accent"
             icon="image-outline"
             title={`${formatCount(missingPhotoCount, 'photo is', 'photos are')} missing`}
             message="The report shows a placeholder instead."

@@ -54,7 +54,13 @@ export function PaywallHero({ reason, hasMark }: PaywallHeroProps): ReactElement
       backgroundColor="$accentSoft"
     >
       {hasMark && <BrandMark size={64} />}
-      <Text role="heading" variant="largeTitle" textAlign="center" marginVertical={4}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        textAlign="center"
+        marginVertical={4}
+        maxFontSizeMultiplier={1.4}
+      >
         Vitrine Plus
       </Text>
       <Text weight="medium" textAlign="center">
