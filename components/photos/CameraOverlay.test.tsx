@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { buildItemDataset } from '../../dev/testing/editorFixtures';
 import { addImages, openItemEditor, readStoredImages } from '../../dev/testing/editors';
 import { enterBackground } from '../../dev/testing/lifecycle';
 import { pressControl } from '../../dev/testing/renderApp';
@@ -14,7 +13,7 @@ async function openCamera() {
 }
 
 test('takes several photos', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   await openCamera();
 
   await pressControl('Shutter');
@@ -26,7 +25,7 @@ test('takes several photos', async () => {
 });
 
 test('turns the torch on', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   const Viewfinder = jest.fn((_props: ViewfinderProps) => null);
   services.camera.Viewfinder = Viewfinder;
   await openCamera();
@@ -37,7 +36,7 @@ test('turns the torch on', async () => {
 });
 
 test('closes with Android’s back button and leaves the editor open', async () => {
-  await openItemEditor(buildItemDataset());
+  await openItemEditor();
   await pressControl('Add photos');
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -50,7 +49,7 @@ test('closes with Android’s back button and leaves the editor open', async () 
 });
 
 test('closes in the background', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   await openCamera();
 
   await enterBackground(services);
@@ -59,7 +58,7 @@ test('closes in the background', async () => {
 });
 
 test('starts again with Retry after an error', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   const { Viewfinder } = services.camera;
   services.camera.Viewfinder = function FailingViewfinder({ onError }) {
     useEffect(() => onError(), [onError]);
@@ -74,7 +73,7 @@ test('starts again with Retry after an error', async () => {
 });
 
 test('reports a failed capture', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   services.camera.Viewfinder = function FailingViewfinder({ ref, onReady }) {
     useImperativeHandle(ref, () => ({
       takePhoto: () => Promise.reject(new Error('Capture failed')),
@@ -90,7 +89,7 @@ test('reports a failed capture', async () => {
 });
 
 test('links to Settings when access is denied', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   services.camera.isPermissionGranted = false;
   await openCamera();
 
@@ -100,7 +99,7 @@ test('links to Settings when access is denied', async () => {
 });
 
 test('leaves the editor working when access is denied', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   services.camera.isPermissionGranted = false;
   await openCamera();
 

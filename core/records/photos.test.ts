@@ -69,6 +69,27 @@ test('refuses 21 item photos', async () => {
   await expect(commitPhotos(core, photos)).rejects.toMatchObject({ fieldName: 'photos' });
 });
 
+describe('an item that a merged import left with 23 photos', () => {
+  const photos = Array.from({ length: 23 }, (_, order) => buildPhoto({ order }));
+  const dataset = buildItemDataset({}, { photos });
+
+  test.each([23, 22])('is saved with %i of them', async (photoCount) => {
+    const { core, getRecords } = await createTestCore({ dataset });
+
+    await commitPhotos(core, photos.slice(0, photoCount));
+
+    expect(getItemPhotos(getRecords(), DEFAULT_ITEM_ID, 'item')).toHaveLength(photoCount);
+  });
+
+  test('refuses a 24th', async () => {
+    const { core } = await createTestCore({ dataset });
+
+    await expect(commitPhotos(core, [...photos, buildPhoto()])).rejects.toMatchObject({
+      fieldName: 'photos',
+    });
+  });
+});
+
 test('accepts 21 receipts', async () => {
   const { core, getRecords } = await createTestCore({ dataset: buildItemDataset() });
 

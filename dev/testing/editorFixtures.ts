@@ -11,8 +11,8 @@ export function buildItemDataset(
   itemFields: Partial<Item> = {},
   otherRecords: Partial<Dataset> = {},
 ): Partial<Dataset> {
-  const items = [buildItem({ id: DEFAULT_ITEM_ID, ...itemFields })];
-  return { collections: [buildCollection()], items, ...otherRecords };
+  const items = [buildItem({ id: DEFAULT_ITEM_ID, ...itemFields }), ...(otherRecords.items ?? [])];
+  return { collections: [buildCollection()], ...otherRecords, items };
 }
 
 /** Makes the next pick return one distinct image for each of `fileNames`. */

@@ -4,6 +4,7 @@ import type { Dataset } from '../../core/storage/records';
 import { buildCollection } from '../data/builders';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { selectImages } from './editorFixtures';
+import { openItem, type OpenItemOptions } from './openItem';
 import { pressControl, readStoredRecords, renderApp } from './renderApp';
 
 export async function openNewItemEditor(
@@ -15,26 +16,18 @@ export async function openNewItemEditor(
   return services;
 }
 
-export async function openItemDetail(dataset: Partial<Dataset>) {
-  const services = await renderApp({ dataset });
-  await pressControl(/^Watches/);
-  await pressControl(/^Field chronograph/);
-  return services;
-}
-
-export async function openItemEditor(dataset: Partial<Dataset>) {
-  const services = await openItemDetail(dataset);
+export async function openItemEditor(options?: OpenItemOptions) {
+  const services = await openItem(options);
   await pressControl('Edit');
   return services;
 }
 
 /** Opens the editor with the timeline's control named `controlName`. */
 export async function openEventEditor(
-  dataset: Partial<Dataset>,
+  options?: OpenItemOptions,
   controlName: string | RegExp = 'Add event',
 ) {
-  const services = await openItemDetail(dataset);
-  await pressControl('Timeline', 'tab');
+  const services = await openItem({ ...options, tab: 'Timeline' });
   await pressControl(controlName);
   return services;
 }

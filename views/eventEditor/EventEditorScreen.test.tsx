@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { PHOTO_DIRECTORY } from '../../core/photos/photoPaths';
 import { buildEvent, buildPhoto, buildValueEntry, DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import { createFakeJpeg } from '../../dev/fakes/fakeImages';
-import { buildItemDataset } from '../../dev/testing/editorFixtures';
-import { openEventEditor, openItemDetail, pickFromLibrary } from '../../dev/testing/editors';
+import { openEventEditor, pickFromLibrary } from '../../dev/testing/editors';
+import { openItem, type OpenItemOptions } from '../../dev/testing/openItem';
 import {
   chooseOption,
   pressControl,
@@ -12,16 +12,16 @@ import {
   typeText,
 } from '../../dev/testing/renderApp';
 
-const LOST_DATASET = buildItemDataset(
-  { status: 'lost' },
-  { events: [buildEvent({ type: 'lost', date: '2026-05-04' })] },
-);
+const LOST_ITEM: OpenItemOptions = {
+  itemFields: { status: 'lost' },
+  records: { events: [buildEvent({ type: 'lost', date: '2026-05-04' })] },
+};
 
 async function openFromMenu(
   actionName: string,
-  dataset = buildItemDataset({ acquiredOn: '2020' }),
+  options: OpenItemOptions = { itemFields: { acquiredOn: '2020' } },
 ) {
-  const services = await openItemDetail(dataset);
+  const services = await openItem(options);
   await pressControl('More');
   await pressControl(actionName);
   return services;
@@ -29,7 +29,7 @@ async function openFromMenu(
 
 describe('a new event', () => {
   test('stores every field', async () => {
-    const services = await openEventEditor(buildItemDataset());
+    const services = await openEventEditor();
     await chooseOption('Type', 'Exhibited');
     await typeText('Date', 'March 2019');
     await typeText('Counterparty', 'Collectors’ club');
@@ -50,7 +50,7 @@ describe('a new event', () => {
   });
 
   test('offers the six types and "Earlier owner"', async () => {
-    await openEventEditor(buildItemDataset());
+    await openEventEditor();
 
     await pressControl(/^Type, /);
 
@@ -59,7 +59,7 @@ describe('a new event', () => {
   });
 
   test('declares the value of an appraisal', async () => {
-    const services = await openEventEditor(buildItemDataset());
+    const services = await openEventEditor();
     await chooseOption('Type', 'Appraised');
     await typeText('Date', '2024');
     await typeText('Appraised value', '5400');
@@ -72,7 +72,7 @@ describe('a new event', () => {
   });
 
   test('ignores an invalid amount that the chosen type hides', async () => {
-    const services = await openEventEditor(buildItemDataset());
+    const services = await openEventEditor();
     await chooseOption('Type', 'Appraised');
     await typeText('Appraised value', 'a lot');
     await chooseOption('Type', 'Serviced');
@@ -83,7 +83,7 @@ describe('a new event', () => {
   });
 
   test('keeps two documents that have the same file name', async () => {
-    const services = await openEventEditor(buildItemDataset());
+    const services = await openEventEditor();
     const images = ['front', 'back'].map(createFakeJpeg);
     services.photoLibrary.nextSelection = images.map((bytes) => ({ name: 'scan.jpg', bytes }));
     await pickFromLibrary('Add documents');
@@ -136,7 +136,7 @@ describe('Mark sold', () => {
 
 describe('a loss', () => {
   test('stores its police reference', async () => {
-    const services = await openEventEditor(LOST_DATASET, /^Lost or stolen/);
+    const services = await openEventEditor(LOST_ITEM, /^Lost or stolen/);
     await typeText('Police reference', '26-0417');
 
     await pressControl('Save');
@@ -145,7 +145,7 @@ describe('a loss', () => {
   });
 
   test('ends with a recovery', async () => {
-    const services = await openFromMenu('Mark recovered', LOST_DATASET);
+    const services = await openFromMenu('Mark recovered', LOST_ITEM);
 
     await pressControl('Save');
 
@@ -153,7 +153,7 @@ describe('a loss', () => {
   });
 
   test('refuses an earlier recovery', async () => {
-    await openFromMenu('Mark recovered', LOST_DATASET);
+    await openFromMenu('Mark recovered', LOST_ITEM);
     await typeText('Date', '2025');
 
     await pressControl('Save');
@@ -164,8 +164,8 @@ describe('a loss', () => {
 
 test('an edit keeps the imported fields that the form hides', async () => {
   const hiddenFields = { title: 'Overhaul', amountCents: 45_000, currency: 'EUR', reference: 'R7' };
-  const dataset = buildItemDataset({}, { events: [buildEvent(hiddenFields)] });
-  const services = await openEventEditor(dataset, /^Overhaul/);
+  const options = { records: { events: [buildEvent(hiddenFields)] } };
+  const services = await openEventEditor(options, /^Overhaul/);
   await typeText('Notes', 'New seals');
 
   await pressControl('Save');
@@ -182,10 +182,7 @@ describe('deleting', () => {
   ])('an appraisal asks about its value: %s', async (answer, expectedValueCount) => {
     const event = buildEvent({ type: 'appraised' });
     const values = [buildValueEntry({ eventId: event.id, source: 'appraisal' })];
-    const services = await openEventEditor(
-      buildItemDataset({}, { events: [event], values }),
-      /^Appraised/,
-    );
+    const services = await openEventEditor({ records: { events: [event], values } }, /^Appraised/);
     await pressControl('Delete event');
 
     await pressControl(answer);
@@ -196,7 +193,7 @@ describe('deleting', () => {
 
   test('a sale says that ownership returns', async () => {
     const events = [buildEvent({ type: 'sold' })];
-    await openEventEditor(buildItemDataset({ status: 'sold' }, { events }), /^Sold/);
+    await openEventEditor({ itemFields: { status: 'sold' }, records: { events } }, /^Sold/);
 
     await pressControl('Delete event');
 
@@ -206,7 +203,7 @@ describe('deleting', () => {
   test('the acquisition says that its date is cleared', async () => {
     const event = buildEvent({ type: 'acquired' });
     const itemFields = { acquiredOn: event.date, acquiredEventId: event.id };
-    await openEventEditor(buildItemDataset(itemFields, { events: [event] }), /^Acquired/);
+    await openEventEditor({ itemFields, records: { events: [event] } }, /^Acquired/);
 
     await pressControl('Delete event');
 
@@ -216,10 +213,7 @@ describe('deleting', () => {
   test('an event deletes the files of its documents', async () => {
     const event = buildEvent();
     const photos = [buildPhoto({ eventId: event.id, kind: 'document' })];
-    const services = await openEventEditor(
-      buildItemDataset({}, { events: [event], photos }),
-      /^Serviced/,
-    );
+    const services = await openEventEditor({ records: { events: [event], photos } }, /^Serviced/);
     await pressControl('Delete event');
 
     await pressControl('Delete');

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createCustomField } from '../../core/records/customFields';
 import { DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { buildItemDataset } from '../../dev/testing/editorFixtures';
 import { openItemEditor } from '../../dev/testing/editors';
 import {
   chooseOption,
@@ -25,7 +24,7 @@ test.each([
   ['Materials', true],
   ['Storage location', false],
 ])('adds the suggested field %s with showInReports %s', async (label, showInReports) => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
 
   await pressControl(`Add ${label}`);
   await typeText('Value of field 1', 'Text');
@@ -34,7 +33,7 @@ test.each([
 });
 
 test('suggests the labels of the chosen category', async () => {
-  await openItemEditor(buildItemDataset());
+  await openItemEditor();
 
   await chooseOption('Category', 'Card');
 
@@ -43,7 +42,7 @@ test('suggests the labels of the chosen category', async () => {
 });
 
 test('stops suggesting a label once it is added', async () => {
-  await openItemEditor(buildItemDataset());
+  await openItemEditor();
 
   await pressControl('Add Materials');
 
@@ -51,7 +50,7 @@ test('stops suggesting a label once it is added', async () => {
 });
 
 test('stores the "Show in reports" switch', async () => {
-  const services = await openItemEditor(buildItemDataset({ customFields: [MATERIALS_FIELD] }));
+  const services = await openItemEditor({ itemFields: { customFields: [MATERIALS_FIELD] } });
 
   await toggleSwitch('Show in reports');
 
@@ -63,7 +62,7 @@ test.each([
   ['Remove field', [MATERIALS_FIELD]],
 ])('applies "%s" to the second field', async (action, expectedFields) => {
   const customFields = [MATERIALS_FIELD, LOCATION_FIELD];
-  const services = await openItemEditor(buildItemDataset({ customFields }));
+  const services = await openItemEditor({ itemFields: { customFields } });
 
   await pressControl('Options for field 2');
   await pressControl(action);
@@ -72,7 +71,7 @@ test.each([
 });
 
 test('drops a field that was left blank', async () => {
-  const services = await openItemEditor(buildItemDataset({ customFields: [MATERIALS_FIELD] }));
+  const services = await openItemEditor({ itemFields: { customFields: [MATERIALS_FIELD] } });
 
   await pressControl('Add your own');
 
@@ -81,7 +80,7 @@ test('drops a field that was left blank', async () => {
 });
 
 test('requires a label for a value', async () => {
-  await openItemEditor(buildItemDataset());
+  await openItemEditor();
   await pressControl('Add your own');
   await typeText('Value of field 1', 'Steel');
 

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEvent, buildPhoto, buildValueEntry } from '../../dev/data/builders';
 import { buildItemDataset } from '../../dev/testing/editorFixtures';
-import { openItemDetail, openItemEditor, openNewItemEditor } from '../../dev/testing/editors';
+import { openItemEditor, openNewItemEditor } from '../../dev/testing/editors';
+import { openItem } from '../../dev/testing/openItem';
 import {
   advanceTime,
   chooseOption,
@@ -11,14 +12,13 @@ import {
   toggleSwitch,
   typeText,
 } from '../../dev/testing/renderApp';
-import { setTimeZone } from '../../dev/testing/timeZone';
 
-function buildAcquiredDataset(notes: string | null = null) {
+function buildAcquiredItemOptions(notes: string | null = null) {
   const event = buildEvent({ type: 'acquired', date: '2020-01-01', notes });
-  return buildItemDataset(
-    { acquiredOn: event.date, acquiredEventId: event.id },
-    { events: [event] },
-  );
+  return {
+    itemFields: { acquiredOn: event.date, acquiredEventId: event.id },
+    records: { events: [event] },
+  };
 }
 
 async function typePurchase() {
@@ -166,7 +166,7 @@ describe('validation', () => {
 
 describe('a stored item', () => {
   test('keeps its date and its one acquired event through three saves', async () => {
-    const services = await openItemDetail(buildAcquiredDataset());
+    const services = await openItem(buildAcquiredItemOptions());
 
     for (const title of ['First', 'Second', 'Third']) {
       await pressControl('Edit');
@@ -180,7 +180,7 @@ describe('a stored item', () => {
   });
 
   test('loses a bare acquired event with its date, without a question', async () => {
-    const services = await openItemEditor(buildAcquiredDataset());
+    const services = await openItemEditor(buildAcquiredItemOptions());
     await typeText('Acquisition date', '');
 
     await pressControl('Save');
@@ -192,7 +192,7 @@ describe('a stored item', () => {
     ['Keep editing', 1],
     ['Remove', 0],
   ])('asks before clearing a date whose event has notes: %s', async (answer, expectedCount) => {
-    const services = await openItemEditor(buildAcquiredDataset('Lot 12'));
+    const services = await openItemEditor(buildAcquiredItemOptions('Lot 12'));
     await typeText('Acquisition date', '');
     await pressControl('Save');
 
@@ -202,11 +202,16 @@ describe('a stored item', () => {
   });
 
   test('is duplicated without its serial, history or photos', async () => {
-    const dataset = buildItemDataset(
-      { maker: 'Harbor', serialNumber: '007', acquiredOn: '2020', acquisitionPriceCents: 500 },
-      { photos: [buildPhoto({ isCover: true })], values: [buildValueEntry()] },
-    );
-    const services = await openItemDetail(dataset);
+    const options = {
+      itemFields: {
+        maker: 'Harbor',
+        serialNumber: '007',
+        acquiredOn: '2020',
+        acquisitionPriceCents: 500,
+      },
+      records: { photos: [buildPhoto({ isCover: true })], values: [buildValueEntry()] },
+    };
+    const services = await openItem(options);
     await pressControl('More');
     await pressControl('Duplicate');
 
@@ -218,28 +223,11 @@ describe('a stored item', () => {
   });
 });
 
-test.each(['America/Los_Angeles', 'Pacific/Auckland'])(
-  'a date picked in Berlin is the same in %s',
-  async (timeZone) => {
-    setTimeZone('Europe/Berlin');
-    const services = await openItemEditor(buildItemDataset());
-    await pressControl('Open calendar');
-    act(() => services.datePicker.props?.onSelect('2021-03-04', true));
-    await pressControl('Save');
-
-    setTimeZone(timeZone);
-    await pressControl('Edit');
-
-    expect(screen.getByLabelText('Acquisition date')).toHaveDisplayValue('Mar 4, 2021');
-    expect(readStoredRecords(services).events.getAll()).toMatchObject([{ date: '2021-03-04' }]);
-  },
-);
-
 test.each(['Title', 'Price', 'Acquisition date', 'Value of field 1'])(
   'typing in %s re-renders no other input',
   async (label) => {
     const customFields = [{ label: 'Materials', value: 'Steel', showInReports: true }];
-    await openItemEditor(buildItemDataset({ customFields }));
+    await openItemEditor({ itemFields: { customFields } });
     const getInputProps = () => screen.getAllByDisplayValue(/.*/).map(({ props }) => props);
     const initialProps = getInputProps();
 

@@ -4,11 +4,7 @@ import { PHOTO_DIRECTORY, STAGING_DIRECTORY } from '../../core/photos/photoPaths
 import { getCoverPhoto } from '../../core/records/photos';
 import { buildPhoto, DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import { createFakeJpeg } from '../../dev/fakes/fakeImages';
-import {
-  buildItemDataset,
-  selectImages,
-  suspendImageProcessing,
-} from '../../dev/testing/editorFixtures';
+import { selectImages, suspendImageProcessing } from '../../dev/testing/editorFixtures';
 import {
   addImages,
   openItemEditor,
@@ -24,11 +20,11 @@ import {
 
 const PHOTO_A = buildPhoto({ order: 0, isCover: true });
 const PHOTO_B = buildPhoto({ order: 1 });
-const TWO_PHOTO_DATASET = buildItemDataset({}, { photos: [PHOTO_A, PHOTO_B] });
+const ITEM_WITH_TWO_PHOTOS = { records: { photos: [PHOTO_A, PHOTO_B] } };
 
 describe('the library', () => {
   test('adds several photos in the order of the selection', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
 
     await addImages(services, ['a.jpg', 'b.jpg']);
     await pressControl('Save');
@@ -40,7 +36,7 @@ describe('the library', () => {
     ['Add receipts', 'receipt'],
     ['Add condition photos', 'condition'],
   ])('stores the result of "%s" with the kind %s', async (addLabel, kind) => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
 
     await addImages(services, ['a.jpg'], addLabel);
     await pressControl('Save');
@@ -49,7 +45,7 @@ describe('the library', () => {
   });
 
   test('names an unreadable photo and adds the others', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
     selectImages(services, ['a.jpg']);
     services.photoLibrary.nextSelection.unshift({ name: 'broken.heic', bytes: Uint8Array.of(1) });
 
@@ -60,7 +56,7 @@ describe('the library', () => {
   });
 
   test('reports a full disk and keeps the form', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
     await typeText('Maker', 'Harbor');
     services.disk.availableByteCount = 0;
 
@@ -71,7 +67,7 @@ describe('the library', () => {
   });
 
   test('links to Settings when access is denied', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
     services.photoLibrary.isPermissionGranted = false;
     await pickFromLibrary();
 
@@ -82,7 +78,7 @@ describe('the library', () => {
 
   test('offers no more photos at the limit of 20', async () => {
     const photos = Array.from({ length: 19 }, (_, order) => buildPhoto({ order }));
-    const services = await openItemEditor(buildItemDataset({}, { photos }));
+    const services = await openItemEditor({ records: { photos } });
 
     await addImages(services, ['a.jpg', 'b.jpg']);
 
@@ -91,9 +87,30 @@ describe('the library', () => {
   });
 });
 
+describe('an item that a merged import left with 23 photos', () => {
+  const records = { photos: Array.from({ length: 23 }, (_, order) => buildPhoto({ order })) };
+
+  test('says why no photo can be added', async () => {
+    await openItemEditor({ records });
+
+    expect(screen.getByText(/^23 photos, over the limit of 20/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+  });
+
+  test('keeps every photo through an edit', async () => {
+    const services = await openItemEditor({ records });
+    await typeText('Title', 'Diver');
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Diver' })).toBeOnTheScreen();
+    expect(readStoredImages(services)).toHaveLength(23);
+  });
+});
+
 describe('photos in progress', () => {
   test('are counted', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
     suspendImageProcessing(services);
 
     await addImages(services, ['a.jpg', 'b.jpg']);
@@ -102,7 +119,7 @@ describe('photos in progress', () => {
   });
 
   test('are included in a save', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
     const resumeProcessing = suspendImageProcessing(services);
     await addImages(services, ['a.jpg', 'b.jpg']);
     await pressControl('Save');
@@ -114,7 +131,7 @@ describe('photos in progress', () => {
   });
 
   test('stop a waiting save if one fails', async () => {
-    const services = await openItemEditor(buildItemDataset());
+    const services = await openItemEditor();
     const resumeProcessing = suspendImageProcessing(services);
     services.photoLibrary.nextSelection = [{ name: 'broken.heic', bytes: Uint8Array.of(1) }];
     await pickFromLibrary();
@@ -129,7 +146,7 @@ describe('photos in progress', () => {
 
 describe('the actions of a photo', () => {
   test('move it without dragging', async () => {
-    const services = await openItemEditor(TWO_PHOTO_DATASET);
+    const services = await openItemEditor(ITEM_WITH_TWO_PHOTOS);
 
     await pressControl('Photo 2 of 2');
     await pressControl('Move earlier');
@@ -141,7 +158,7 @@ describe('the actions of a photo', () => {
   });
 
   test('make it the only cover', async () => {
-    const services = await openItemEditor(TWO_PHOTO_DATASET);
+    const services = await openItemEditor(ITEM_WITH_TWO_PHOTOS);
 
     await pressControl('Photo 2 of 2');
     await pressControl('Make cover');
@@ -154,7 +171,7 @@ describe('the actions of a photo', () => {
   });
 
   test('pass the cover on when it is removed', async () => {
-    const services = await openItemEditor(TWO_PHOTO_DATASET);
+    const services = await openItemEditor(ITEM_WITH_TWO_PHOTOS);
 
     await pressControl('Photo 1 of 2, Cover');
     await pressControl('Remove');
@@ -165,7 +182,7 @@ describe('the actions of a photo', () => {
 });
 
 test('discarding deletes the staged files and keeps the stored ones', async () => {
-  const services = await openItemEditor(TWO_PHOTO_DATASET);
+  const services = await openItemEditor(ITEM_WITH_TWO_PHOTOS);
   await addImages(services, ['c.jpg']);
 
   await pressControl('Cancel');

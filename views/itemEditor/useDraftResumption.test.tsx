@@ -71,7 +71,7 @@ test('saves a resumed draft with its staged photo', async () => {
 });
 
 test('returns to the item after saving a resumed edit', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   await abandonDraft(services);
 
   await launchApp(services);
@@ -132,7 +132,7 @@ test('does not reopen an editor without changes', async () => {
 });
 
 test('adds the result of an interrupted pick to the list that asked for it', async () => {
-  const services = await openItemEditor(buildItemDataset());
+  const services = await openItemEditor();
   services.photoLibrary.chooseFiles = () => new Promise(() => {});
   await pickFromLibrary('Add receipts');
   services.files.writeBytes('cache/pending.jpg', createFakeJpeg('receipt'));
@@ -193,7 +193,7 @@ test.each([
     { items: [DEFAULT_ITEM_ID], collections: [DEFAULT_COLLECTION_ID] },
   ],
 ])('drops a draft whose %s is gone, with its photo', async (_noun, openEditor, deletes) => {
-  const services = await openEditor(buildItemDataset());
+  const services = await openEditor();
   await abandonDraft(services);
   await createAppCore(services).commitOperation(() => ({ deletes }));
 
