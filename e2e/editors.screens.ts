@@ -1,6 +1,10 @@
+import { buildPhoto } from '../dev/data/builders';
+import { buildItemDataset } from '../dev/testing/editorFixtures';
 import type { AppPage } from './support/AppPage';
 import { addFromLibrary, buildJpeg } from './support/images';
 import { defineTour } from './support/screens';
+import { openSeededPreview } from './support/seedPreview';
+import { openWatch } from './support/watches';
 
 async function openWatches(app: AppPage, parameters: Record<string, string> = {}) {
   await app.openPreview({ dataset: 'sample', billing: 'plus', ...parameters });
@@ -42,6 +46,23 @@ defineTour('Item Editor, new item', async (app, captureScreen) => {
   await addFromLibrary(app, [photo, brokenFile]);
   await app.getText(/^Couldn’t read/).waitFor();
   await captureScreen('item-editor-restored-unreadable');
+
+  await app.page.evaluate(() => {
+    window.vitrineFakes.images.writeJpeg = () => new Promise(() => {});
+  });
+  await addFromLibrary(app, [photo, photo]);
+  await app.pressControl('Save');
+  await captureScreen('item-editor-saving');
+});
+
+defineTour('Item Editor, over the photo limit', async (app, captureScreen) => {
+  const photos = Array.from({ length: 23 }, (_, order) => buildPhoto({ order }));
+  await openSeededPreview(app, buildItemDataset({}, { photos }));
+  await openWatch(app, 'Field chronograph');
+  await app.pressControl('Edit');
+  await app.page.evaluate(() => (window.vitrineFakes.disk.availableByteCount = 0));
+  await app.pressControl('Save');
+  await captureScreen('item-editor-over-limit-disk-full');
 });
 
 defineTour('Item Editor, camera', async (app, captureScreen) => {

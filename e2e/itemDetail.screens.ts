@@ -7,8 +7,8 @@ import {
   buildItem,
   buildPhoto,
   buildValueEntry,
-  DEFAULT_ITEM_ID,
 } from '../dev/data/builders';
+import { buildItemDataset } from '../dev/testing/editorFixtures';
 import type { AppPage } from './support/AppPage';
 import { defineTour } from './support/screens';
 import { openSeededPreview } from './support/seedPreview';
@@ -29,9 +29,8 @@ const VALUE_HISTORIES: Record<string, Partial<ValueEntry>[]> = {
 };
 
 async function openSeededItem(app: AppPage, fields: Partial<Item>, records: Partial<Dataset> = {}) {
-  const item = buildItem({ id: DEFAULT_ITEM_ID, ...fields });
-  await openSeededPreview(app, { ...records, collections: [buildCollection()], items: [item] });
-  await openWatch(app, item.title);
+  await openSeededPreview(app, buildItemDataset(fields, records));
+  await openWatch(app, fields.title ?? 'Field chronograph');
 }
 
 defineTour('Item Detail', async (app, captureScreen) => {

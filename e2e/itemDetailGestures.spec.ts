@@ -66,6 +66,12 @@ test('a swipe turns the page of the gallery', async ({ app, page }) => {
   await expect(app.getText('2 / 3')).toBeVisible();
 });
 
+test('a triple click selects the serial number', async ({ app, page }) => {
+  await app.getText('AN-2648-117').click({ clickCount: 3 });
+
+  expect(await page.evaluate(() => getSelection()?.toString().trim())).toBe('AN-2648-117');
+});
+
 test.describe('photo viewer', () => {
   test.beforeEach(({ app }) => app.pressControl('Photo 1 of 3'));
 

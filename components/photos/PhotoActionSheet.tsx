@@ -2,6 +2,7 @@
 
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { findPhotoFile } from '../../core/photos/photoPaths';
 import type { PhotoInput } from '../../core/records/photos';
@@ -12,7 +13,8 @@ import { Row, type RowProps } from '../Row';
 import { Sheet, type SheetVisibility } from '../Sheet';
 import { getPhotoName } from './photoLabels';
 
-const PREVIEW_HEIGHT = 220;
+/** Leaves room for every action on a short screen. */
+const PREVIEW_WINDOW_FRACTION = 0.26;
 
 /** The selection is a copy, so the closing sheet keeps showing a photo that has moved. */
 export interface PhotoSelection {
@@ -72,9 +74,10 @@ export function PhotoActionSheet({
 
 function PhotoPreview({ photo }: { photo: PhotoInput }): ReactElement {
   const { files } = useServices();
+  const height = useWindowDimensions().height * PREVIEW_WINDOW_FRACTION;
   const path = findPhotoFile(files, photo.filePath);
   return (
-    <Card aria-hidden height={PREVIEW_HEIGHT} backgroundColor="$fill">
+    <Card aria-hidden height={height} backgroundColor="$fill">
       {path && (
         <Image
           source={files.getUri(path)}

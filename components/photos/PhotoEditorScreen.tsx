@@ -5,6 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { PhotoAttachments } from '../../core/photos/PhotoAttachments';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Editor } from '../../hooks/useEditor';
 import { useObservable } from '../../hooks/useObservable';
 import { useToast } from '../../hooks/useToast';
@@ -27,19 +28,9 @@ export function PhotoEditorScreen<Values extends FieldValues, Output>({
   hasChanges = false,
   children,
 }: PhotoEditorScreenProps<Values, Output>): ReactElement {
-  const showToast = useToast();
   const cameraKind = useObservable(attachments.cameraKind);
   const hasPhotoChanges = useObservable(attachments.hasChanges);
-  const [isWaiting, setIsWaiting] = useState(false);
-
-  async function submitAfterIntake(): Promise<void> {
-    if (!attachments.isProcessing()) return editor.submitForm();
-    setIsWaiting(true);
-    const hasSucceeded = await attachments.waitUntilIdle();
-    setIsWaiting(false);
-    if (hasSucceeded) editor.submitForm();
-    else showToast({ message: 'Not saved yet. A photo couldn’t be added.', isError: true });
-  }
+  const { isWaiting, submitAfterIntake } = useDeferredSubmit(attachments, editor.submitForm);
 
   return (
     <>
@@ -56,4 +47,34 @@ export function PhotoEditorScreen<Values extends FieldValues, Output>({
       {cameraKind && <CameraOverlay attachments={attachments} kind={cameraKind} />}
     </>
   );
+}
+
+/** Defers `submitForm` until no photo is being processed. */
+function useDeferredSubmit(
+  attachments: PhotoAttachments,
+  submitForm: () => void,
+): { isWaiting: boolean; submitAfterIntake: () => Promise<void> } {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const [isWaiting, setIsWaiting] = useState(false);
+
+  async function submitAfterIntake(): Promise<void> {
+    if (isWaiting) return;
+    if (!attachments.isProcessing()) return submitForm();
+    setIsWaiting(true);
+    // An attempt to leave cancels the save, which would otherwise run behind the discard question.
+    let isCancelled = false;
+    const unsubscribe = navigation.addListener('beforeRemove', () => {
+      isCancelled = true;
+      setIsWaiting(false);
+    });
+    const hasSucceeded = await attachments.waitUntilIdle();
+    unsubscribe();
+    if (isCancelled) return;
+    setIsWaiting(false);
+    if (hasSucceeded) submitForm();
+    else showToast({ message: 'Not saved yet. A photo couldn’t be added.', isError: true });
+  }
+
+  return { isWaiting, submitAfterIntake };
 }

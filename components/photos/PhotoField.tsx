@@ -8,7 +8,7 @@ import type { PhotoListProps } from '../../hooks/usePhotoAttachments';
 import { useObservable } from '../../hooks/useObservable';
 import type { Progress } from '../../utils/async';
 import { joinDetails } from '../../utils/text';
-import { Footnote } from '../Group';
+import { Footnote, SectionTitle } from '../Group';
 import { MenuSheet } from '../MenuSheet';
 import { ProgressBar } from '../ProgressBar';
 import { IntakeFailures } from './IntakeFailures';
@@ -16,7 +16,11 @@ import { PhotoActionSheet, type PhotoSelection } from './PhotoActionSheet';
 import { PHOTO_KIND_LABELS } from './photoLabels';
 import { PhotoStrip } from './PhotoStrip';
 
-export function PhotoField({ attachments, kind }: PhotoListProps): ReactElement {
+export function PhotoField({
+  attachments,
+  kind,
+  title,
+}: PhotoListProps & { title?: string }): ReactElement {
   const { photos, progress, failures } = useObservable(attachments.lists[kind]);
   const [openSheet, setOpenSheet] = useState<'sources' | 'actions' | null>(null);
   const [selection, setSelection] = useState<PhotoSelection>();
@@ -24,6 +28,7 @@ export function PhotoField({ attachments, kind }: PhotoListProps): ReactElement 
 
   return (
     <View gap={8}>
+      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
       <PhotoStrip
         attachments={attachments}
         kind={kind}
@@ -37,7 +42,7 @@ export function PhotoField({ attachments, kind }: PhotoListProps): ReactElement 
       {!progress && kind === 'item' && photos.length > 0 && (
         <Footnote>
           {joinDetails([
-            `${photos.length} of ${MAX_ITEM_PHOTO_COUNT}`,
+            formatPhotoCount(photos.length),
             photos.length > 1 && 'Hold a photo to reorder',
           ])}
         </Footnote>
@@ -73,6 +78,13 @@ export function PhotoField({ attachments, kind }: PhotoListProps): ReactElement 
       )}
     </View>
   );
+}
+
+/** A merged import can leave an item with more photos than the limit. */
+function formatPhotoCount(photoCount: number): string {
+  return photoCount > MAX_ITEM_PHOTO_COUNT
+    ? `${photoCount} photos, over the limit of ${MAX_ITEM_PHOTO_COUNT}`
+    : `${photoCount} of ${MAX_ITEM_PHOTO_COUNT}`;
 }
 
 function IntakeProgress({ progress }: { progress: Progress }): ReactElement {

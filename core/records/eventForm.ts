@@ -139,7 +139,7 @@ export function convertToEventInput(
   return { fields, appraisedValue };
 }
 
-function getEventChoice({ type, title }: ProvenanceEvent): EventChoice {
+export function getEventChoice({ type, title }: ProvenanceEvent): EventChoice {
   return type === 'other' && title === EARLIER_OWNER_TITLE ? 'earlierOwner' : type;
 }
 

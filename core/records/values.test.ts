@@ -1,12 +1,7 @@
 import { MAX_AMOUNT_CENTS } from '../../constants/limits';
-import {
-  buildCollection,
-  buildEvent,
-  buildItem,
-  buildValueEntry,
-  DEFAULT_ITEM_ID,
-} from '../../dev/data/builders';
+import { buildEvent, buildValueEntry, DEFAULT_ITEM_ID } from '../../dev/data/builders';
 import { createTestCore } from '../../dev/testing/createTestCore';
+import { buildItemDataset } from '../../dev/testing/editorFixtures';
 import type { Dataset } from '../storage/records';
 import type { ValueFields } from './schemas';
 import { deleteValue, getCurrentValue, saveValue } from './values';
@@ -44,11 +39,7 @@ describe('operations', () => {
 
   async function createStore(dataset: Partial<Dataset> = {}) {
     const { core, getRecords } = await createTestCore({
-      dataset: {
-        collections: [buildCollection()],
-        items: [buildItem({ id: DEFAULT_ITEM_ID })],
-        ...dataset,
-      },
+      dataset: { ...buildItemDataset(), ...dataset },
     });
     const saveEntry = (fields: Partial<ValueFields>) =>
       core.commitOperation((context) =>
@@ -122,6 +113,29 @@ describe('operations', () => {
     await saveEntry({ source: 'owner_estimate' });
 
     expect(getRecords().values.getById(entry.id)?.eventId).toBeNull();
+  });
+
+  test('keeps the imported link of an entry whose source is unchanged', async () => {
+    const { getRecords, saveEntry } = await createStore({
+      values: [{ ...linkedEntry, source: 'insurance_schedule' }],
+      events: [appraisal],
+    });
+
+    await saveEntry({ source: 'insurance_schedule', note: 'Checked' });
+
+    expect(getRecords().values.getById(entry.id)?.eventId).toBe(appraisal.id);
+  });
+
+  test('does not move an imported acquisition that the entry is linked to', async () => {
+    const acquisition = { ...appraisal, type: 'acquired' } as const;
+    const { getRecords, saveEntry } = await createStore({
+      values: [linkedEntry],
+      events: [acquisition],
+    });
+
+    await saveEntry({ source: 'appraisal', date: '2025-03' });
+
+    expect(getRecords().events.getAll()).toEqual([acquisition]);
   });
 
   test('deletes a linked entry without its event', async () => {

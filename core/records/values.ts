@@ -2,9 +2,10 @@
 
 import { compareOrdinally } from '../../utils/text';
 import type { ChangeSet } from '../storage/changeSet';
+import type { Records } from '../storage/records';
 import { getTimestamps, type OperationContext, updateRecord } from './operation';
 import { type ValueFields, valueFieldsSchema } from './schemas';
-import type { ValueEntry } from './types';
+import type { ProvenanceEvent, ValueEntry } from './types';
 import { assertNotFuture, getRequiredRecord, parseFields } from './validation';
 
 export interface ValueInput {
@@ -53,19 +54,27 @@ export function createValueEntry(
   };
 }
 
-/** Saves the entry. A linked appraisal event takes its date, or is unlinked if the source changed. */
+/** An import can link a value to an event of any type. Only an appraisal shares the value's date. */
+export function getLinkedAppraisal(
+  records: Records,
+  entry: ValueEntry | undefined,
+): ProvenanceEvent | undefined {
+  const event = records.events.getById(entry?.eventId);
+  return event?.type === 'appraised' ? event : undefined;
+}
+
+/** Saves the entry. A changed source removes its link. Otherwise a linked appraisal takes its date. */
 export function saveValue(context: OperationContext, input: ValueInput): ChangeSet {
   const { records, now } = context;
   getRequiredRecord(records.items, input.itemId);
   const entry = createValueEntry(context, input);
-  const linkedEvent = records.events.getById(entry.eventId);
-
-  if (!linkedEvent || entry.source !== 'appraisal') {
+  if (entry.source !== records.values.getById(entry.id)?.source) {
     return { upserts: { values: [{ ...entry, eventId: null }] } };
   }
-  const events =
-    linkedEvent.date === entry.date ? [] : [updateRecord(linkedEvent, { date: entry.date }, now)];
-  return { upserts: { values: [entry], events } };
+  const appraisal = getLinkedAppraisal(records, entry);
+  if (!appraisal || appraisal.date === entry.date) return { upserts: { values: [entry] } };
+  const event = updateRecord(appraisal, { date: entry.date }, now);
+  return { upserts: { values: [entry], events: [event] } };
 }
 
 export function deleteValue(valueId: string): ChangeSet {

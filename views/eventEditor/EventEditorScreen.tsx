@@ -1,11 +1,9 @@
 // Adds, edits or deletes one provenance event.
 
 import { type ReactElement, useState } from 'react';
-import { View } from 'tamagui';
 
 import { Button } from '../../components/Button';
 import { EditorScrollView } from '../../components/form/EditorScreen';
-import { SectionTitle } from '../../components/Group';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { PhotoEditorScreen } from '../../components/photos/PhotoEditorScreen';
 import { PhotoField } from '../../components/photos/PhotoField';
@@ -48,10 +46,7 @@ function EventEditor(subject: EventSubject): ReactElement {
           itemTitle={item.title}
           mirrorsAcquisition={item.acquiredEventId === (storedEvent?.id ?? null)}
         />
-        <View gap={8}>
-          <SectionTitle>Documents</SectionTitle>
-          <PhotoField attachments={attachments} kind="document" />
-        </View>
+        <PhotoField attachments={attachments} kind="document" title="Documents" />
         {storedEvent && <DeleteButton event={storedEvent} runTask={editor.runTask} />}
       </EditorScrollView>
     </PhotoEditorScreen>

@@ -3,7 +3,6 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 
-import { EVENT_APPEARANCES } from '../../components/appearance';
 import { DateField } from '../../components/form/DateField';
 import { MoneyField } from '../../components/form/MoneyField';
 import { SelectField } from '../../components/form/SelectField';
@@ -17,6 +16,7 @@ import {
   type EventFormValues,
   isFieldShown,
 } from '../../core/records/eventForm';
+import { CHOICE_APPEARANCES } from './choiceAppearances';
 
 const COUNTERPARTY_PLACEHOLDERS: Record<EventChoice, string> = {
   acquired: 'Who you got it from',
@@ -101,7 +101,6 @@ export function EventFields({
 }
 
 function getOption(choice: EventChoice): Option<EventChoice> {
-  return choice === 'earlierOwner'
-    ? { value: choice, label: EARLIER_OWNER_TITLE, icon: 'person-outline', tint: 'gray' }
-    : { value: choice, label: EVENT_LABELS[choice], ...EVENT_APPEARANCES[choice] };
+  const label = choice === 'earlierOwner' ? EARLIER_OWNER_TITLE : EVENT_LABELS[choice];
+  return { value: choice, label, ...CHOICE_APPEARANCES[choice] };
 }

@@ -3,11 +3,11 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
+import { getPhotoName } from '../../components/photos/photoLabels';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { Photo } from '../../core/records/types';
 import { useColors } from '../../hooks/useColors';
-import { getPhotoLabel } from '../photoViewer/photoLabel';
 import { usePhotoViewer } from '../photoViewer/usePhotoViewer';
 
 interface PhotoGridProps {
@@ -24,7 +24,7 @@ export function PhotoGrid({ photos, thumbnailSize }: PhotoGridProps): ReactEleme
       {photos.map((photo, index) => (
         <Touchable
           key={photo.id}
-          aria-label={getPhotoLabel(photo, index, photos.length)}
+          aria-label={getPhotoName(photo.kind, index, photos.length)}
           onPress={() => openViewer(index)}
         >
           <Thumbnail

@@ -28,12 +28,13 @@ export function CustomFieldsSection({ control }: { control: ItemFormControl }): 
     <View gap={8}>
       <SectionTitle>Custom fields</SectionTitle>
       {fields.map(({ id }, index) => (
-        <CustomFieldCard
-          key={id}
-          control={control}
-          index={index}
-          onMenuPress={() => setMenu({ isOpen: true, index })}
-        />
+        <View key={id} marginBottom={6}>
+          <CustomFieldCard
+            control={control}
+            index={index}
+            onMenuPress={() => setMenu({ isOpen: true, index })}
+          />
+        </View>
       ))}
       {fields.length < MAX_CUSTOM_FIELD_COUNT && (
         <LabelSuggestions control={control} onSelect={addField} />

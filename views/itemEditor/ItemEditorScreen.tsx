@@ -7,7 +7,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Banner } from '../../components/Banner';
 import { EditorScrollView } from '../../components/form/EditorScreen';
 import { TextField } from '../../components/form/TextField';
-import { Group, SectionTitle } from '../../components/Group';
+import { Group } from '../../components/Group';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { PhotoEditorScreen } from '../../components/photos/PhotoEditorScreen';
 import { PhotoField } from '../../components/photos/PhotoField';
@@ -57,11 +57,11 @@ function ItemEditor({ params }: { params: ItemEditorParams }): ReactElement {
           <IdentitySection control={control} focusesSerial={params.target === 'serialNumber'} />
         </View>
         <AcquisitionSection control={control} isNewItem={isNewItem} />
-        <View style={{ gap: 8 }} onLayout={(event) => scrollToTarget('receipts', event)}>
-          <SectionTitle>Receipts</SectionTitle>
-          <PhotoField attachments={attachments} kind="receipt" />
+        <View onLayout={(event) => scrollToTarget('receipts', event)}>
+          <PhotoField attachments={attachments} kind="receipt" title="Receipts" />
         </View>
-        <ConditionSection control={control} attachments={attachments} />
+        <ConditionSection control={control} />
+        <PhotoField attachments={attachments} kind="condition" title="Condition photos" />
         <Group title="Details">
           <TextField
             control={control}

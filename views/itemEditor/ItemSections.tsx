@@ -12,10 +12,8 @@ import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { Group, SectionTitle } from '../../components/Group';
-import { PhotoField } from '../../components/photos/PhotoField';
 import { CONDITION_GRADES } from '../../constants/enums';
 import { CONDITION_LABELS } from '../../constants/labels';
-import type { PhotoAttachments } from '../../core/photos/PhotoAttachments';
 import type { ItemFormControl } from './useItemEditor';
 
 interface SectionProps {
@@ -87,10 +85,7 @@ function DeclaredValueSwitch({ control }: SectionProps): ReactElement | null {
   );
 }
 
-export function ConditionSection({
-  control,
-  attachments,
-}: SectionProps & { attachments: PhotoAttachments }): ReactElement {
+export function ConditionSection({ control }: SectionProps): ReactElement {
   return (
     <View gap={8}>
       <SectionTitle>Condition</SectionTitle>
@@ -104,7 +99,6 @@ export function ConditionSection({
           multiline
         />
       </Group>
-      <PhotoField attachments={attachments} kind="condition" />
     </View>
   );
 }

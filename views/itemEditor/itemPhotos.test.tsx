@@ -130,6 +130,20 @@ describe('photos in progress', () => {
     expect(readStoredImages(services)).toHaveLength(2);
   });
 
+  test('do not complete a waiting save once Cancel is pressed', async () => {
+    const services = await openItemEditor();
+    const resumeProcessing = suspendImageProcessing(services);
+    await addImages(services, ['a.jpg']);
+    await pressControl('Save');
+    await pressControl('Cancel');
+
+    resumeProcessing();
+    await advanceTime();
+    await pressControl('Discard');
+
+    expect(readStoredImages(services)).toEqual([]);
+  });
+
   test('stop a waiting save if one fails', async () => {
     const services = await openItemEditor();
     const resumeProcessing = suspendImageProcessing(services);

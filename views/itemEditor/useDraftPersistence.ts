@@ -1,4 +1,4 @@
-// Keeps the stored draft in step with the open Item Editor.
+// Synchronizes the stored draft with the open Item Editor.
 
 import { useCallback, useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -23,7 +23,7 @@ interface DraftSources {
   isRestored: boolean;
 }
 
-/** Returns the function that deletes the draft for good. Leaving the screen also calls it. */
+/** Returns the function that deletes the draft and stops further writes. Leaving the screen also calls it. */
 export function useDraftPersistence({
   form: { getValues, subscribe },
   attachments,

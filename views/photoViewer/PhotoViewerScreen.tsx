@@ -7,13 +7,13 @@ import { View } from 'tamagui';
 import { CloseButton, Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { getPhotoName } from '../../components/photos/photoLabels';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { FittedPhoto } from './FittedPhoto';
-import { getPhotoLabel } from './photoLabel';
 import { ViewerToolbar } from './ViewerToolbar';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
@@ -28,7 +28,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
   const photos = photoIds.flatMap((id) => records.photos.getById(id) ?? []);
   const index = Math.min(requestedIndex, photos.length - 1);
   const photo = photos[index];
-  const label = photo && getPhotoLabel(photo, index, photos.length);
+  const label = photo && getPhotoName(photo.kind, index, photos.length);
   useAnnouncement(label);
   if (!photo) return <MissingRecordScreen noun="photo" />;
   const hasFile = files.hasFile(photo.filePath);

@@ -1,9 +1,6 @@
 // Adds, edits or deletes one declared value.
 
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -14,82 +11,32 @@ import { VALUE_SOURCE_OPTIONS } from '../../components/form/options';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Group } from '../../components/Group';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { DECLARED_VALUE_NOTICE } from '../../constants/labels';
-import {
-  createDateSchema,
-  createMoneyInput,
-  createMoneySchema,
-} from '../../core/records/inputSchemas';
-import { valueFieldsSchema } from '../../core/records/schemas';
-import { getPreferredCurrency } from '../../core/records/totals';
-import { deleteValue, saveValue } from '../../core/records/values';
-import { useFormatter } from '../../hooks/useAppCore';
+import { useAppCore } from '../../hooks/useAppCore';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useEditor } from '../../hooks/useEditor';
-import { useCommit, useRecords } from '../../hooks/useRecords';
-import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
+import { useValueEditor, type ValueSubject } from './useValueEditor';
 
-export function ValueEditorScreen({ route, navigation }: ScreenProps<'ValueEditor'>): ReactElement {
+export function ValueEditorScreen({ route }: ScreenProps<'ValueEditor'>): ReactElement {
   const { itemId, valueId } = route.params;
-  const { system } = useServices();
-  const records = useRecords();
-  const commitOperation = useCommit();
-  const requestConfirmation = useConfirmation();
-  const { decimalSeparator, dayMonthOrder, formatDate } = useFormatter();
-  const today = useToday();
-  const [storedEntry] = useState(() => records.values.getById(valueId));
-  const [id] = useState(() => valueId ?? system.createId());
-  const isLinkedToEvent = Boolean(storedEntry?.eventId);
+  const getRecords = useAppCore().repository.records.getValue;
+  const [item] = useState(() => getRecords().items.getById(itemId));
+  const [storedEntry] = useState(() => getRecords().values.getById(valueId));
 
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        money: createMoneySchema(decimalSeparator),
-        date: createDateSchema({ dayMonthOrder, today, storedDate: storedEntry?.date }),
-        source: valueFieldsSchema.shape.source,
-        note: valueFieldsSchema.shape.note,
-      }),
-    ),
-    defaultValues: {
-      money: createMoneyInput(
-        storedEntry?.amountCents ?? null,
-        storedEntry?.currency ?? getPreferredCurrency(records, itemId),
-        decimalSeparator,
-      ),
-      date: formatDate(storedEntry?.date ?? today),
-      source: storedEntry?.source ?? 'owner_estimate',
-      note: storedEntry?.note ?? '',
-    },
-  });
+  if (!item) return <MissingRecordScreen noun="item" />;
+  if (valueId !== undefined && !storedEntry) return <MissingRecordScreen noun="value" />;
+  return <ValueEditor item={item} storedEntry={storedEntry} />;
+}
 
-  const editor = useEditor(form, async ({ money, ...fields }) => {
-    await commitOperation((context) =>
-      saveValue(context, { id, itemId, fields: { ...fields, ...money } }),
-    );
-    navigation.goBack();
-  });
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this value?',
-      message: isLinkedToEvent ? 'The appraisal stays on the timeline.' : 'This can’t be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    editor.runTask(async () => {
-      await commitOperation(() => deleteValue(id));
-      navigation.goBack();
-    });
-  }
-
+function ValueEditor(subject: ValueSubject): ReactElement {
+  const { item, storedEntry } = subject;
+  const { editor, isLinkedToAppraisal, confirmDeletion } = useValueEditor(subject);
   const { control } = editor;
+
   return (
     <EditorScreen editor={editor} title={storedEntry ? 'Edit value' : 'New value'}>
       <EditorScrollView>
-        <Group title={records.items.getById(itemId)?.title} footnote={DECLARED_VALUE_NOTICE}>
+        <Group title={item.title} footnote={DECLARED_VALUE_NOTICE}>
           <MoneyField control={control} name="money" label="Amount" autoFocus={!storedEntry} />
           <DateField control={control} name="date" label="Date" />
           <SelectField
@@ -100,7 +47,7 @@ export function ValueEditorScreen({ route, navigation }: ScreenProps<'ValueEdito
           />
           <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />
         </Group>
-        {isLinkedToEvent && (
+        {isLinkedToAppraisal && (
           <Banner
             title="Linked to an appraisal"
             message="Changing the date also moves that event on the timeline. Choosing another source removes the link."

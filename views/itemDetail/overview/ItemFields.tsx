@@ -47,7 +47,11 @@ export function ItemFields({ itemRecords, onEdit }: ItemFieldsProps): ReactEleme
       <FieldGroup fields={standardFields} />
       <NoteGroup title="Description" text={item.description} />
       <FieldGroup title="More details" fields={item.customFields} />
-      <NoteGroup title="Condition notes" text={item.conditionNotes} photos={conditionPhotos} />
+      <NoteGroup
+        title={item.conditionNotes ? 'Condition notes' : 'Condition photos'}
+        text={item.conditionNotes}
+        photos={conditionPhotos}
+      />
       <NoteGroup title="Receipts" photos={receipts} />
     </>
   );

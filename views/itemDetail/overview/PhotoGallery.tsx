@@ -5,11 +5,11 @@ import { FlatList } from 'react-native';
 import { View } from 'tamagui';
 
 import { FullSizePhoto } from '../../../components/FullSizePhoto';
+import { getPhotoName } from '../../../components/photos/photoLabels';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { SCREEN_MARGIN } from '../../../constants/layout';
 import type { Photo } from '../../../core/records/types';
-import { getPhotoLabel } from '../../photoViewer/photoLabel';
 import { usePhotoViewer } from '../../photoViewer/usePhotoViewer';
 import { SHEET_OVERLAP } from './layout';
 
@@ -41,7 +41,7 @@ export function PhotoGallery({ photos, width, height }: PhotoGalleryProps): Reac
         }
         renderItem={({ item: photo, index }) => (
           <Touchable
-            aria-label={getPhotoLabel(photo, index, photos.length)}
+            aria-label={getPhotoName(photo.kind, index, photos.length)}
             onPress={() => openViewer(index)}
           >
             <FullSizePhoto photoPath={photo.filePath} width={width} height={height} />

@@ -3,23 +3,22 @@
 import type { ReactElement } from 'react';
 import { View, XStack } from 'tamagui';
 
-import { type Appearance, EVENT_APPEARANCES } from '../../../components/appearance';
 import { Badge } from '../../../components/Badge';
 import { Card, Separator } from '../../../components/Group';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { EARLIER_OWNER_TITLE } from '../../../constants/labels';
+import { getEventChoice } from '../../../core/records/eventForm';
 import { getEventTitle } from '../../../core/records/events';
 import type { TimelineEntry } from '../../../core/records/itemRecords';
 import { useFormatter } from '../../../hooks/useAppCore';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { joinDetails } from '../../../utils/text';
+import { CHOICE_APPEARANCES } from '../../eventEditor/choiceAppearances';
 import { PhotoGrid } from '../PhotoGrid';
 
 const DOCUMENT_SIZE = { width: 48, height: 60 };
-const EARLIER_OWNER_APPEARANCE: Appearance = { icon: 'person-outline', tint: 'gray' };
 
 interface TimelineRowProps {
   entry: TimelineEntry;
@@ -29,13 +28,11 @@ interface TimelineRowProps {
 export function TimelineRow({ entry, isLast }: TimelineRowProps): ReactElement {
   const { event, documents } = entry;
   const navigation = useAppNavigation();
-  const appearance =
-    event.title === EARLIER_OWNER_TITLE ? EARLIER_OWNER_APPEARANCE : EVENT_APPEARANCES[event.type];
 
   return (
     <XStack gap={12}>
       <View paddingTop={6} gap={6} alignItems="center">
-        <IconTile {...appearance} />
+        <IconTile {...CHOICE_APPEARANCES[getEventChoice(event)]} />
         {!isLast && <View flex={1} width={2} borderRadius="$full" backgroundColor="$border" />}
       </View>
       {/* The card's buttons are siblings, because screen readers cannot reach a nested one. */}
