@@ -2,8 +2,8 @@ import { buildPhoto } from '../dev/data/builders';
 import { buildItemDataset } from '../dev/testing/editorFixtures';
 import type { AppPage } from './support/AppPage';
 import { addFromLibrary, buildJpeg } from './support/images';
+import { openDataset } from './support/openDataset';
 import { defineTour } from './support/screens';
-import { openSeededPreview } from './support/seedPreview';
 import { openWatch } from './support/watches';
 
 async function openWatches(app: AppPage, parameters: Record<string, string> = {}) {
@@ -57,7 +57,7 @@ defineTour('Item Editor, new item', async (app, captureScreen) => {
 
 defineTour('Item Editor, over the photo limit', async (app, captureScreen) => {
   const photos = Array.from({ length: 23 }, (_, order) => buildPhoto({ order }));
-  await openSeededPreview(app, buildItemDataset({}, { photos }));
+  await openDataset(app, buildItemDataset({}, { photos }));
   await openWatch(app, 'Field chronograph');
   await app.pressControl('Edit');
   await app.page.evaluate(() => (window.vitrineFakes.disk.availableByteCount = 0));

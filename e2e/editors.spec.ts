@@ -1,9 +1,9 @@
+import type { Locator } from '@playwright/test';
+
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
+import { getBox } from './support/getBox';
 import { addFromLibrary, buildJpeg } from './support/images';
-
-/** Longer than the strip's drag activation delay and its reorder animation. */
-const HOLD_MS = 700;
 
 async function openNewItemEditor(app: AppPage) {
   await app.openPreview({ dataset: 'sample', billing: 'plus' });
@@ -11,18 +11,26 @@ async function openNewItemEditor(app: AppPage) {
   await app.pressControl('Add item');
 }
 
+/** The strip ignores a press until it has measured its tiles and positioned them absolutely. */
+function isMeasured(tile: Locator) {
+  return tile.evaluate((element) => element.closest('[style*="position: absolute"]') !== null);
+}
+
 test('reorders photos by dragging', async ({ app, page }) => {
   await openNewItemEditor(app);
   const file = await buildJpeg(page, { name: 'a.jpg', colors: ['red', 'blue'] });
   await addFromLibrary(app, [file, file]);
+  const coverTile = app.getControl('Photo 1 of 2, Cover');
   const secondTile = app.getControl('Photo 2 of 2');
+  await expect.poll(() => isMeasured(secondTile)).toBe(true);
   await secondTile.hover();
-  const { x, y } = (await secondTile.boundingBox()) ?? { x: 0, y: 0 };
+  const { x, y, width, height } = await getBox(coverTile);
 
+  // The drag advances by animation frames, so each step waits for its visible effect.
   await page.mouse.down();
-  await page.waitForTimeout(HOLD_MS);
-  await page.mouse.move(x - 70, y + 48, { steps: 12 });
-  await page.waitForTimeout(HOLD_MS);
+  await expect.poll(async () => (await getBox(secondTile)).width).toBeGreaterThan(width + 4);
+  await page.mouse.move(x + width / 3, y + height / 2, { steps: 12 });
+  await expect.poll(async () => (await getBox(coverTile)).x).toBeGreaterThan(x + width / 2);
   await page.mouse.up();
 
   await expect(app.getControl('Photo 2 of 2, Cover')).toBeVisible();

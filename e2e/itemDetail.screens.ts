@@ -10,8 +10,8 @@ import {
 } from '../dev/data/builders';
 import { buildItemDataset } from '../dev/testing/editorFixtures';
 import type { AppPage } from './support/AppPage';
+import { openDataset } from './support/openDataset';
 import { defineTour } from './support/screens';
-import { openSeededPreview } from './support/seedPreview';
 import { openWatch } from './support/watches';
 
 const LONG_TEXT = 'Perpetual calendar minute repeater with a hand-engraved case and enamel dial';
@@ -29,7 +29,7 @@ const VALUE_HISTORIES: Record<string, Partial<ValueEntry>[]> = {
 };
 
 async function openSeededItem(app: AppPage, fields: Partial<Item>, records: Partial<Dataset> = {}) {
-  await openSeededPreview(app, buildItemDataset(fields, records));
+  await openDataset(app, buildItemDataset(fields, records));
   await openWatch(app, fields.title ?? 'Field chronograph');
 }
 
@@ -115,7 +115,7 @@ defineTour('Value chart', async (app, captureScreen) => {
   const values = Object.entries(VALUE_HISTORIES).flatMap(([itemId, history]) =>
     history.map((fields) => buildValueEntry({ ...fields, itemId })),
   );
-  await openSeededPreview(app, { collections: [buildCollection()], items, values });
+  await openDataset(app, { collections: [buildCollection()], items, values });
   await app.pressControl(/^Watches/);
 
   for (const { title } of items) {

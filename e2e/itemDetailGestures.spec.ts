@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getBox } from './support/getBox';
 import { openWatch } from './support/watches';
 
 type Point = { x: number; y: number };
@@ -32,12 +33,6 @@ async function dragFingers(page: Page, target: Locator, offsets: Point[]) {
     await page.waitForTimeout(FRAME_MS);
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
-async function getBox(target: Locator) {
-  const box = await target.boundingBox();
-  if (!box) throw new Error(`target ${target} is not visible`);
-  return box;
 }
 
 test.describe('value chart', () => {

@@ -16,7 +16,7 @@ export type IntakeFailure =
   | { reason: 'cameraDenied' | 'libraryDenied' | 'pickerFailed' | 'storageFull' | 'limitReached' }
   | { reason: 'unreadable'; fileName: string | null };
 
-export interface PhotoList {
+interface PhotoList {
   photos: readonly PhotoInput[];
   /** Null while no photo is being processed. */
   progress: Progress | null;

@@ -19,7 +19,7 @@ export interface MoneyInput {
   currency: string;
 }
 
-export interface DateInputRules {
+interface DateInputRules {
   dayMonthOrder: DayMonthOrder;
   /** Dates after this one are refused. Omit it to allow future dates. */
   today?: CalendarDate;

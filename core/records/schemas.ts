@@ -23,7 +23,7 @@ import {
 import { AMOUNT_ERROR_MESSAGES } from '../../utils/amounts';
 import { isCalendarDate } from '../../utils/calendarDates';
 import { DATE_ERROR_MESSAGES } from '../../utils/dateParsing';
-import { countCharacters } from '../../utils/text';
+import { isWithinLength } from '../../utils/text';
 
 type OptionalTextSchema = z.ZodPipe<
   z.ZodOptional<z.ZodNullable<z.ZodString>>,
@@ -34,10 +34,7 @@ function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(
-      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
-      `Use at most ${maxLength} characters`,
-    );
+    .refine((text) => isWithinLength(text, maxLength), `Use at most ${maxLength} characters`);
 }
 
 /** Absent and blank text both become null. */
@@ -48,13 +45,13 @@ function createOptionalTextSchema(maxLength: number): OptionalTextSchema {
 }
 
 export const optionalLineSchema = createOptionalTextSchema(MAX_LINE_LENGTH);
-export const optionalNotesSchema = createOptionalTextSchema(MAX_NOTES_LENGTH);
+const optionalNotesSchema = createOptionalTextSchema(MAX_NOTES_LENGTH);
 const titleSchema = createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title');
 
 export const calendarDateSchema = z.string().refine(isCalendarDate, DATE_ERROR_MESSAGES.malformed);
 
 // Any three-letter code passes, so that records outlive the withdrawal of a currency.
-export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency');
+const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency');
 
 export const amountCentsSchema = z
   .int(AMOUNT_ERROR_MESSAGES.tooPrecise)
@@ -72,44 +69,51 @@ export const customFieldSchema = z.object({
   showInReports: z.boolean(),
 });
 
-export const itemFieldsSchema = z.object({
-  title: titleSchema,
-  category: z.enum(CATEGORIES),
-  maker: optionalLineSchema,
-  model: optionalLineSchema,
-  serialNumber: createOptionalTextSchema(MAX_SERIAL_NUMBER_LENGTH),
-  description: optionalNotesSchema,
-  conditionGrade: z.enum(CONDITION_GRADES).nullable().default(null),
-  conditionNotes: optionalNotesSchema,
-  acquiredOn: calendarDateSchema.nullable().default(null),
-  acquiredFrom: optionalLineSchema,
-  acquisitionPriceCents: amountCentsSchema.nullable().default(null),
-  acquisitionCurrency: currencySchema.nullable().default(null),
-  customFields: z
-    .array(customFieldSchema)
-    .max(MAX_CUSTOM_FIELD_COUNT, `Use at most ${MAX_CUSTOM_FIELD_COUNT} custom fields`)
-    .default(() => []),
-});
+// The item, event and value schemas are compiled, because a spreadsheet import runs them per row.
+export const itemFieldsSchema = z.compile(
+  z.object({
+    title: titleSchema,
+    category: z.enum(CATEGORIES),
+    maker: optionalLineSchema,
+    model: optionalLineSchema,
+    serialNumber: createOptionalTextSchema(MAX_SERIAL_NUMBER_LENGTH),
+    description: optionalNotesSchema,
+    conditionGrade: z.enum(CONDITION_GRADES).nullable().default(null),
+    conditionNotes: optionalNotesSchema,
+    acquiredOn: calendarDateSchema.nullable().default(null),
+    acquiredFrom: optionalLineSchema,
+    acquisitionPriceCents: amountCentsSchema.nullable().default(null),
+    acquisitionCurrency: currencySchema.nullable().default(null),
+    customFields: z
+      .array(customFieldSchema)
+      .max(MAX_CUSTOM_FIELD_COUNT, `Use at most ${MAX_CUSTOM_FIELD_COUNT} custom fields`)
+      .default(() => []),
+  }),
+);
 
-export const eventFieldsSchema = z.object({
-  type: z.enum(EVENT_TYPES),
-  date: calendarDateSchema,
-  title: optionalLineSchema,
-  counterparty: optionalLineSchema,
-  location: optionalLineSchema,
-  notes: optionalNotesSchema,
-  amountCents: amountCentsSchema.nullable().default(null),
-  currency: currencySchema.nullable().default(null),
-  reference: optionalLineSchema,
-});
+export const eventFieldsSchema = z.compile(
+  z.object({
+    type: z.enum(EVENT_TYPES),
+    date: calendarDateSchema,
+    title: optionalLineSchema,
+    counterparty: optionalLineSchema,
+    location: optionalLineSchema,
+    notes: optionalNotesSchema,
+    amountCents: amountCentsSchema.nullable().default(null),
+    currency: currencySchema.nullable().default(null),
+    reference: optionalLineSchema,
+  }),
+);
 
-export const valueFieldsSchema = z.object({
-  amountCents: amountCentsSchema,
-  currency: currencySchema,
-  date: calendarDateSchema,
-  source: z.enum(VALUE_SOURCES),
-  note: optionalNotesSchema,
-});
+export const valueFieldsSchema = z.compile(
+  z.object({
+    amountCents: amountCentsSchema,
+    currency: currencySchema,
+    date: calendarDateSchema,
+    source: z.enum(VALUE_SOURCES),
+    note: optionalNotesSchema,
+  }),
+);
 
 const REPEAT_MONTHS_MESSAGE = `Enter a number of months from 1 to ${MAX_REPEAT_MONTHS}`;
 

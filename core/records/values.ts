@@ -8,7 +8,7 @@ import { type ValueFields, valueFieldsSchema } from './schemas';
 import type { ProvenanceEvent, ValueEntry } from './types';
 import { assertNotFuture, getRequiredRecord, parseFields } from './validation';
 
-export interface ValueInput {
+interface ValueInput {
   /** The id of the stored entry to edit, or a fresh id. */
   id: string;
   itemId: string;

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { FilePath } from '../../services/files';
 
-export interface GallerySave {
+interface GallerySave {
   savePhoto: (photoPath: FilePath) => void;
   isSaving: boolean;
   /** True if the last attempt was refused for lack of permission. */

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { FullSizePhoto } from '../../../components/FullSizePhoto';
 import {
   buildPhoto,
   buildReminder,
@@ -81,6 +82,17 @@ test('updates the page counter after a swipe', async () => {
   });
 
   expect(screen.getByText('2 / 2', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test.each([
+  ['fills the page with a 4:3 photo', { width: 4000, height: 3000 }, 750 / 640],
+  ['shows a panorama whole', { width: 3000, height: 1000 }, 3],
+])('the gallery %s', async (_behavior, size, expectedAspectRatio) => {
+  await openItem({ records: { photos: [buildPhoto({ isCover: true, ...size })] } });
+
+  const { width, height } = screen.UNSAFE_getByType(FullSizePhoto).props;
+
+  expect(width / height).toBeCloseTo(expectedAspectRatio);
 });
 
 test('shows a placeholder for a missing photo file', async () => {

@@ -4,13 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 import { View } from 'tamagui';
 
-import { FullSizePhoto } from '../../../components/FullSizePhoto';
 import { getPhotoName } from '../../../components/photos/photoLabels';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { SCREEN_MARGIN } from '../../../constants/layout';
 import type { Photo } from '../../../core/records/types';
 import { usePhotoViewer } from '../../photoViewer/usePhotoViewer';
+import { GalleryPage } from './GalleryPage';
 import { SHEET_OVERLAP } from './layout';
 
 interface PhotoGalleryProps {
@@ -44,7 +44,7 @@ export function PhotoGallery({ photos, width, height }: PhotoGalleryProps): Reac
             aria-label={getPhotoName(photo.kind, index, photos.length)}
             onPress={() => openViewer(index)}
           >
-            <FullSizePhoto photoPath={photo.filePath} width={width} height={height} />
+            <GalleryPage photo={photo} width={width} height={height} />
           </Touchable>
         )}
       />
