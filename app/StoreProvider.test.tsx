@@ -42,13 +42,21 @@ test('shares the raw content of an unreadable store', async () => {
   expect(entries['table.items']).toBe('damaged text');
 });
 
-test('starts over from an unreadable store after a confirmation, and keeps the photos', async () => {
-  const services = await launchWithUnreadableStore();
+test('starts over from an unreadable store after a confirmation', async () => {
+  await launchWithUnreadableStore();
 
   await pressControl('Start over');
   await pressControl('Start over');
 
   expect(screen.getByRole('button', { name: 'Restore from an export' })).toBeOnTheScreen();
+});
+
+test('keeps the photo files when the user starts over', async () => {
+  const services = await launchWithUnreadableStore();
+
+  await pressControl('Start over');
+  await pressControl('Start over');
+
   expect(listFilePaths(services, 'documents/photos')).toHaveLength(3);
 });
 

@@ -54,12 +54,22 @@ test('keeps every part within the size limit', async () => {
   expect(files.filter(({ bytes }) => bytes.length > 50_000)).toEqual([]);
 });
 
-test('lists every photo in part 1 and puts only photos in later parts', async () => {
+test('numbers the file name of each part', async () => {
+  const files = await exportDataset(buildLinkedDataset(), ONE_PHOTO_PER_PART);
+
+  expect(files[1].name).toBe('vitrine-backup-2027-01-11-part-2-of-4.json');
+});
+
+test('lists every photo in part 1', async () => {
+  const [firstFile] = await exportDataset(buildLinkedDataset(), ONE_PHOTO_PER_PART);
+
+  expect(parseJsonFile(firstFile).photos).toHaveLength(3);
+});
+
+test('puts only photos in later parts', async () => {
   const files = await exportDataset(buildLinkedDataset(), ONE_PHOTO_PER_PART);
 
   const [firstPart, secondPart] = files.map(parseJsonFile);
-  expect(files[1].name).toBe('vitrine-backup-2027-01-11-part-2-of-4.json');
-  expect(firstPart.photos).toHaveLength(3);
   expect(secondPart).toMatchObject({
     exportId: firstPart.exportId,
     partNumber: 2,
@@ -69,17 +79,28 @@ test('lists every photo in part 1 and puts only photos in later parts', async ()
   });
 });
 
-test('counts a missing photo file and still writes a file that imports', async () => {
+describe('with a missing photo file', () => {
   const dataset = buildLinkedDataset();
-  const services = createTestServices({ dataset });
-  services.files.deleteFile(dataset.photos[0].filePath);
 
-  const { missingPhotoCount, parts } = await exportBackup(services, dataset);
+  function createServicesWithoutFile() {
+    const services = createTestServices({ dataset });
+    services.files.deleteFile(dataset.photos[0].filePath);
+    return services;
+  }
 
-  const file = { name: 'backup.json', bytes: services.files.getBytes(parts[0].path) };
-  const backup = await readFiles(services, [file]);
-  expect(missingPhotoCount).toBe(1);
-  expect(backup.photosWithoutFile).toMatchObject([{ id: dataset.photos[0].id }]);
+  test('counts the photo as missing', async () => {
+    const { missingPhotoCount } = await exportBackup(createServicesWithoutFile(), dataset);
+
+    expect(missingPhotoCount).toBe(1);
+  });
+
+  test('writes a file that imports', async () => {
+    const services = createServicesWithoutFile();
+
+    const backup = await readFiles(services, await exportFiles(services));
+
+    expect(backup.photosWithoutFile).toMatchObject([{ id: dataset.photos[0].id }]);
+  });
 });
 
 test('leaves no file after a cancellation', async () => {

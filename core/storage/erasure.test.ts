@@ -26,15 +26,21 @@ test('deletes the snapshot, photos, staged photos, thumbnails and temporary file
   expect([...services.files.contents.keys()]).toEqual([]);
 });
 
-test('resets the preferences and the settings', async () => {
+test('resets the preferences', async () => {
   const { core, services } = await createTestCore({ dataset: {} });
   core.preferences.setValue(EXPORT_HISTORY, { exportedAt: '2027-01-01T00:00:00.000Z' });
 
   await core.deleteAllData();
 
-  const { preferences, repository } = relaunchCore(services);
-  expect(preferences.getValue(EXPORT_HISTORY)).toEqual({});
-  expect(repository.records.getValue().settings.onboarded).toBe(false);
+  expect(relaunchCore(services).preferences.getValue(EXPORT_HISTORY)).toEqual({});
+});
+
+test('resets the settings', async () => {
+  const { core, services } = await createTestCore({ dataset: {} });
+
+  await core.deleteAllData();
+
+  expect(relaunchCore(services).repository.records.getValue().settings.onboarded).toBe(false);
 });
 
 test('leaves the secure store, the entitlement cache and the lock’s files alone', async () => {
