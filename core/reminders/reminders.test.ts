@@ -1,5 +1,6 @@
 import { buildReminder } from '../../dev/data/builders';
 import { createTestCore } from '../../dev/testing/createTestCore';
+import { ValidationError } from '../records/validation';
 import { completeReminder, saveReminder, snoozeReminder } from './reminders';
 
 /** Commits each operation on `reminder` in turn. Today is 2027-01-11. */
@@ -100,4 +101,10 @@ test('refuses a monthly repeat without a number of months', async () => {
   const edit = createEdit('2027-02-01', { repeat: 'every_n_months', repeatMonths: null });
 
   await expect(applyOperations(buildReminder(), edit)).rejects.toThrow(/number of months/);
+});
+
+test('refuses to snooze an imported reminder past the year 9999', async () => {
+  const reminder = buildReminder({ dueAt: '9999-12-31T09:00:00' });
+
+  await expect(applyOperations(reminder, snoozeReminder)).rejects.toThrow(ValidationError);
 });

@@ -17,10 +17,12 @@ import {
   SNOOZE_DAY_COUNT,
 } from './dueDates';
 
-export const dueDateSchema = calendarDateSchema.refine(
-  hasDayPrecision,
-  'Enter the day as well as the month and year',
-);
+/** Keeps repeats and snoozes within the four-digit years that an export can hold. */
+const MAX_DUE_YEAR = 2999;
+
+export const dueDateSchema = calendarDateSchema
+  .refine(hasDayPrecision, 'Enter the day as well as the month and year')
+  .refine((date) => parseInt(date, 10) <= MAX_DUE_YEAR, `Enter a year up to ${MAX_DUE_YEAR}`);
 
 export interface ReminderInput {
   /** The id of the stored reminder to edit, or a fresh id. */
@@ -64,7 +66,8 @@ export function completeReminder(context: OperationContext, reminderId: string):
   const intervalMonths = getRepeatInterval(reminder);
   if (intervalMonths === null) return { upserts: { reminders: [completedReminder] } };
 
-  const dueAt = createDueAt(getNextOccurrenceDate(reminder, intervalMonths, getLocalDate(now)));
+  const nextDate = getNextOccurrenceDate(reminder, intervalMonths, getLocalDate(now));
+  const dueAt = createDueAt(parseFields(dueDateSchema, nextDate));
   const reminders: Reminder[] = [
     { ...completedReminder, status: 'pending', dueAt },
     { ...completedReminder, id: createId(), repeat: 'none', repeatMonths: null },
@@ -82,7 +85,8 @@ export function snoozeReminder({ records, now }: OperationContext, reminderId: s
   const reminder = getRequiredRecord(records.reminders, reminderId);
   const today = getLocalDate(now);
   const dueDate = getDueDate(reminder);
-  const snoozedUntil = addDays(dueDate > today ? dueDate : today, SNOOZE_DAY_COUNT);
+  const startDate = dueDate > today ? dueDate : today;
+  const snoozedUntil = parseFields(dueDateSchema, addDays(startDate, SNOOZE_DAY_COUNT));
   const snoozedReminder = updateRecord(reminder, { status: 'snoozed', snoozedUntil }, now);
   return { upserts: { reminders: [snoozedReminder] } };
 }

@@ -1,12 +1,14 @@
 // After a restore on a new phone, offers the settings that a backup does not carry.
 
 import type { ReactElement } from 'react';
+import { View } from 'tamagui';
 
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Group } from '../../components/Group';
+import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { BottomBar, Screen, ScreenScrollView } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
@@ -19,12 +21,16 @@ export function RestoreChecklistScreen({
   return (
     <Screen>
       <ScreenScrollView>
-        <EmptyState
-          icon="phone-portrait-outline"
-          tint="green"
-          title="Set up this phone"
-          message="Your records are back. An export doesn’t carry these three, so turn on the ones you want."
-        />
+        <View paddingTop={24} gap={8}>
+          <IconTile icon="phone-portrait-outline" tint="green" size={56} />
+          <Text role="heading" variant="largeTitle" marginTop={8}>
+            Set up this phone
+          </Text>
+          <Text isSecondary>
+            Your records are back. An export doesn’t carry these three, so turn on the ones you
+            want.
+          </Text>
+        </View>
         <Group>
           <LockRow subtitle="Face, fingerprint or passcode" />
           <NotificationsRow />
