@@ -15,23 +15,12 @@ async function openSettingsRow(app: AppPage, name: string | RegExp) {
   await app.pressControl(name);
 }
 
-/** Runs in the page. A read completes only after the preview's pending IndexedDB writes. */
-function waitForPersistence() {
-  return new Promise((resolve) => {
-    const request = indexedDB.open('keyval-store');
-    request.onsuccess = () => {
-      request.result.transaction('keyval').objectStore('keyval').count().onsuccess = resolve;
-    };
-  }).then(() => undefined);
-}
-
 /** Sets a key of the main store so that it survives the reload, then reloads. */
 async function reloadWithStoreEntry(app: AppPage, key: string, value: string) {
   await app.page.evaluate(
     (entry) => window.vitrineFakes.keyValueStores.main.setString(entry.key, entry.value),
     { key, value },
   );
-  await app.page.evaluate(waitForPersistence);
   await app.openPreview();
 }
 

@@ -8,13 +8,19 @@ import { loadDataset } from '../data/loadDataset';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { DialogHost } from '../fakes/DialogHost';
 import { addBrowserServices } from './addBrowserServices';
-import { clearPersistedState, restorePersistedState, startPersistence } from './persistence';
+import {
+  clearPersistedState,
+  restorePersistedState,
+  startPersistence,
+  waitForPersistence,
+} from './persistence';
 import { applyFailureOptions, readPreviewOptions } from './previewOptions';
 
 declare global {
   interface Window {
     /** The preview's fakes, for browser tests and the console. */
     vitrineFakes: FakeServices;
+    waitForPersistence?: () => Promise<void>;
   }
 }
 
@@ -32,11 +38,13 @@ export async function createRoot(): Promise<ComponentType> {
   const fakes = createFakeServices({ billing: options.billing });
   const services = addBrowserServices(fakes);
   window.vitrineFakes = fakes;
+  window.waitForPersistence = waitForPersistence;
 
   await (options.dataset ? clearPersistedState() : restorePersistedState(fakes));
   // Writing 10,000 items to IndexedDB would take longer than generating them again.
   if (options.dataset !== 'large') startPersistence(fakes);
   if (options.dataset) await loadDataset(services, options.dataset);
+  await waitForPersistence();
   applyFailureOptions(fakes, options);
 
   return function BrowserRoot(): ReactElement {

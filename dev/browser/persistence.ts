@@ -5,6 +5,13 @@ import { clear, del, entries, set } from 'idb-keyval';
 import type { FilePath } from '../../services/files';
 import type { FakeServices } from '../fakes/createFakeServices';
 
+let lastWrite = Promise.resolve();
+
+/** Resolves once all writes so far would survive a reload. IndexedDB commits them in order. */
+export function waitForPersistence(): Promise<void> {
+  return lastWrite;
+}
+
 export function clearPersistedState(): Promise<void> {
   return clear();
 }
@@ -20,6 +27,6 @@ export function startPersistence({ disk, storeEntries, files }: FakeServices): v
   disk.onAfterWrite = (target, key) => {
     if (key.startsWith('cache/')) return;
     const value = target === 'store' ? storeEntries.get(key) : files.contents.get(key as FilePath);
-    void (value === undefined ? del(key) : set(key, value));
+    lastWrite = value === undefined ? del(key) : set(key, value);
   };
 }

@@ -12,6 +12,7 @@ export class AppPage {
 
   /** `parameters` are the preview's URL parameters, such as `{ dataset: 'sample' }`. */
   async openPreview(parameters: Record<string, string> = {}) {
+    await this.page.evaluate(() => window.waitForPersistence?.());
     await this.page.goto(`/?${new URLSearchParams(parameters)}`, { timeout: LAUNCH_TIMEOUT_MS });
     await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }

@@ -11,17 +11,12 @@ export async function openDataset(app: AppPage, dataset: Partial<Dataset>) {
   seedStore(services, dataset);
   await app.openPreview({ dataset: 'empty' });
   await app.page.evaluate(
-    async (entries) => {
+    (entries) => {
       const { storeEntries, disk } = window.vitrineFakes;
       for (const [key, value] of entries) {
         storeEntries.set(key, value);
         disk.onAfterWrite('store', key);
       }
-      // A read transaction starts only after the earlier writes have committed.
-      const request = indexedDB.open('keyval-store');
-      await new Promise((resolve) => (request.onsuccess = resolve));
-      const countRequest = request.result.transaction('keyval').objectStore('keyval').count();
-      await new Promise((resolve) => (countRequest.onsuccess = resolve));
     },
     [...services.storeEntries],
   );
