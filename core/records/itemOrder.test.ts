@@ -1,5 +1,8 @@
+import fc from 'fast-check';
+
 import { buildItem, buildValueEntry } from '../../dev/data/builders';
 import { buildRecords } from '../../dev/data/buildRecords';
+import * as text from '../../utils/text';
 import { type ItemSort, sortItems } from './itemOrder';
 import type { Item, ValueEntry } from './types';
 
@@ -41,4 +44,35 @@ test.each(['value', 'acquisitionDate'] as const)('the title breaks a tie in %s',
   const items = [buildItem({ title: 'B' }), buildItem({ title: 'A' })];
 
   expect(getSortedTitles(sort, items)).toEqual(['A', 'B']);
+});
+
+test('the title order does not depend on earlier sorts', () => {
+  const titlesArbitrary = fc.array(fc.stringMatching(/^[aAbé12 ]{1,3}$/));
+  const buildItems = (titles: string[]) => titles.map((title) => buildItem({ title }));
+
+  fc.assert(
+    fc.property(titlesArbitrary, titlesArbitrary, (earlierTitles, titles) => {
+      const records = buildRecords({});
+      sortItems(records, buildItems(earlierTitles), 'title');
+
+      const sortedItems = sortItems(records, buildItems(titles), 'title');
+
+      expect(sortedItems.map(({ title }) => title)).toEqual(
+        [...titles].sort().sort(text.compareNaturally),
+      );
+    }),
+  );
+});
+
+test('collates one new title against at most 10 of 1,000 sorted ones', () => {
+  const items = Array.from({ length: 1000 }, (_, index) => buildItem({ title: `Lot ${index}` }));
+  const records = buildRecords({ items });
+  sortItems(records, items, 'title');
+  const compareSpy = jest.spyOn(text, 'compareNaturally');
+
+  sortItems(records, [...items, buildItem({ title: 'Lot 500a' })], 'title');
+
+  expect(compareSpy.mock.calls.length).toBeGreaterThan(0);
+  expect(compareSpy.mock.calls.length).toBeLessThanOrEqual(10);
+  compareSpy.mockRestore();
 });

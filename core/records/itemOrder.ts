@@ -1,7 +1,8 @@
 // Sorts items by title, value or acquisition date. The title breaks ties.
 
-import { compareNaturally, compareOrdinally } from '../../utils/text';
+import { compareOrdinally } from '../../utils/text';
 import type { Records } from '../storage/records';
+import { getTitleRanks } from './titleRanks';
 import { compareCurrencies, getItemValue } from './totals';
 import type { Item, ValueEntry } from './types';
 
@@ -9,29 +10,31 @@ export const ITEM_SORTS = ['title', 'value', 'acquisitionDate'] as const;
 export type ItemSort = (typeof ITEM_SORTS)[number];
 
 export function sortItems(records: Records, items: readonly Item[], sort: ItemSort): Item[] {
-  if (sort === 'value') return sortByValue(records, items);
-  return [...items].sort(sort === 'title' ? compareTitles : compareAcquisitionDates);
+  // Array sorting is stable, so the other two sorts keep ties in title order.
+  const itemsByTitle = sortByTitle(records, items);
+  if (sort === 'title') return itemsByTitle;
+  if (sort === 'value') return sortByValue(records, itemsByTitle);
+  return itemsByTitle.sort(compareAcquisitionDates);
 }
 
-function compareTitles(item: Item, otherItem: Item): number {
-  return compareNaturally(item.title, otherItem.title);
+/** Puts each item in the bucket of its title's rank, which takes no comparison. */
+function sortByTitle(records: Records, items: readonly Item[]): Item[] {
+  const rankByTitle = getTitleRanks(records, items);
+  const buckets = new Array<Item[]>(rankByTitle.size);
+  for (const item of items) (buckets[rankByTitle.get(item.title) as number] ??= []).push(item);
+  return buckets.flat();
 }
 
 /** Orders the newest first, and items without a date last. */
 function compareAcquisitionDates(item: Item, otherItem: Item): number {
-  return (
-    compareOrdinally(otherItem.acquiredOn ?? '', item.acquiredOn ?? '') ||
-    compareTitles(item, otherItem)
-  );
+  return compareOrdinally(otherItem.acquiredOn ?? '', item.acquiredOn ?? '');
 }
 
 function sortByValue(records: Records, items: readonly Item[]): Item[] {
   const { defaultCurrency } = records.settings;
   return items
     .map((item) => ({ item, value: getItemValue(records, item.id) }))
-    .sort(
-      (a, b) => compareValues(a.value, b.value, defaultCurrency) || compareTitles(a.item, b.item),
-    )
+    .sort((a, b) => compareValues(a.value, b.value, defaultCurrency))
     .map(({ item }) => item);
 }
 
