@@ -26,6 +26,8 @@ export const AMOUNT_ERROR_MESSAGES: Record<AmountErrorCode, string> = {
 };
 
 const MAX_TEXT_LENGTH = 100;
+// Nine digits cannot exceed `MAX_AMOUNT_CENTS`.
+const PLAIN_AMOUNT = /^\d{1,9}(\.\d\d?)?$/;
 const AMOUNT_PARTS = /^((?:FR\.|KR\.|RS\.)?[^\d.,]*)([\d.,' ]*\d[.,]?)([^\d]*)$/;
 const AMBIGUOUS_CURRENCY_MARK = /^(\p{Sc}|(KR|FR|RS)\.?)?$/u;
 // Groups of three digits, or the Indian grouping of two digits before the last three.
@@ -39,6 +41,10 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
  * ("25.000"). If it is null, that form gives the error code `ambiguous`.
  */
 export function parseAmount(text: string, decimalSeparator: DecimalSeparator | null): ParsedAmount {
+  // Most spreadsheet cells have this form, which needs none of the checks below.
+  if (PLAIN_AMOUNT.test(text)) {
+    return { isValid: true, amountCents: Math.round(Number(text) * 100), currency: null };
+  }
   // `AMOUNT_PARTS` backtracks, so a long text would be slow to refuse.
   if (text.length > MAX_TEXT_LENGTH) return { isValid: false, errorCode: 'malformed' };
   const normalizedText = normalizeAmountText(text);

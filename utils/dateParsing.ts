@@ -32,6 +32,7 @@ const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
  * is null, that form gives the error code `ambiguous`.
  */
 export function parseDate(text: string, order: DayMonthOrder | null): ParsedDate {
+  if (isCalendarDate(text)) return { isValid: true, date: text };
   const tokens = splitIntoTokens(text);
   const monthToken = tokens.find((token) => getMonthNumber(token) > 0);
   const numberTokens = tokens.filter((token) => token !== monthToken);
@@ -72,7 +73,7 @@ function splitIntoTokens(text: string): string[] {
 
 /** Returns 1 to 12 for an English month name or its abbreviation, otherwise 0. */
 function getMonthNumber(token: string): number {
-  if (token.length < 3) return 0;
+  if (!/^[a-z]{3}/.test(token)) return 0;
   return MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(token)) + 1;
 }
 

@@ -2,11 +2,12 @@
 
 import type { ValueSource } from '../../constants/enums';
 import type { CalendarDate } from '../../utils/calendarDates';
+import { isWithinLength } from '../../utils/text';
 import { UserFacingError } from '../errors';
 import type { CustomField } from '../records/types';
 import { findHeaderCurrency } from './cellAmounts';
 import { findTerm, parseValueSource, type TermParser } from './cellTerms';
-import { isWithinLength, joinLines, shortenText } from './cellText';
+import { joinLines, shortenText } from './cellText';
 import type { Field, Mapping } from './fields';
 import { parseCustomHeader } from './headers';
 import type { Column, SheetRow, SheetTable } from './table';

@@ -1,6 +1,6 @@
 // Encodes text so that a spreadsheet program neither runs nor converts it, and decodes it again.
 
-import { countCharacters } from '../../utils/text';
+import { isWithinLength } from '../../utils/text';
 
 // Text that already starts with apostrophes gets one more, so that decoding is exact.
 const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
@@ -26,10 +26,6 @@ function isConvertedByExcel(text: string): boolean {
 
 export function joinLines(text: string): string {
   return text.includes('\n') ? text.replace(/\s+/g, ' ') : text;
-}
-
-export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || countCharacters(text) <= maxLength;
 }
 
 /** Returns `text`, or its start and an ellipsis in at most `maxLength` characters. */

@@ -1,7 +1,7 @@
 // Chooses the collection that receives each imported row.
 
 import { MAX_COLLECTION_NAME_LENGTH } from '../../constants/limits';
-import { normalizeForSearch } from '../../utils/text';
+import { isWithinLength, normalizeForSearch } from '../../utils/text';
 import { createCollection, getSortedCollections } from '../records/collections';
 import type { OperationContext } from '../records/operation';
 import { collectionFieldsSchema } from '../records/schemas';
@@ -10,7 +10,7 @@ import { getRequiredRecord } from '../records/validation';
 import { applyChangeSet } from '../storage/changeSet';
 import { createTables, type Records, type Tables } from '../storage/records';
 import { isAllowedByPlan } from '../subscription/limits';
-import { isWithinLength, joinLines, shortenText } from './cellText';
+import { joinLines, shortenText } from './cellText';
 import type { Mapping } from './fields';
 import type { RowReader } from './RowReader';
 import type { SheetTable } from './table';

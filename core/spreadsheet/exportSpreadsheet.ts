@@ -12,6 +12,7 @@ import { getSortedCollections } from '../records/collections';
 import type { CustomField } from '../records/types';
 import { getRequiredRecord } from '../records/validation';
 import { classifyWriteError } from '../storage/diskSpace';
+import { SPREADSHEET_DIRECTORY } from '../storage/temporaryFiles';
 import { processInBatches } from './batches';
 import { encodeTextCell } from './cellText';
 import { EXPORTED_FIELDS, formatItemCells } from './exportRow';
@@ -25,7 +26,6 @@ export interface ExportedSpreadsheet {
   byteCount: number;
 }
 
-const OUTPUT_DIRECTORY = 'cache/spreadsheets' satisfies FilePath;
 // Without it, Excel decodes the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -63,7 +63,7 @@ export async function exportSpreadsheet(
   );
 
   const fileName = createFileName([collection?.name ?? 'all', getLocalDate(now)], 'csv');
-  const path: FilePath = `${OUTPUT_DIRECTORY}/${fileName}`;
+  const path: FilePath = `${SPREADSHEET_DIRECTORY}/${fileName}`;
   try {
     files.writeText(path, `${BYTE_ORDER_MARK}${csv}\r\n`);
   } catch (error) {
