@@ -64,6 +64,9 @@ defineTour('Selection', async (app, captureScreen) => {
   await captureScreen('collection-selection');
   await app.pressControl('Move');
   await captureScreen('collection-move');
+  await app.pressControl('Close');
+  await app.pressControl('Category');
+  await captureScreen('collection-category');
 });
 
 defineTour('Missing records and Update values', async (app, captureScreen) => {
@@ -83,6 +86,19 @@ defineTour('Missing records and Update values', async (app, captureScreen) => {
 defineTour('No collections', async (app, captureScreen) => {
   await openDataset(app, {});
   await captureScreen('collections-empty');
+});
+
+defineTour('Only sold items', async (app, captureScreen) => {
+  await openDataset(app, {
+    collections: [buildCollection()],
+    items: [buildItem({ status: 'sold' })],
+  });
+  await app.pressControl(/^Watches/);
+  await chooseMenuAction(app, 'Missing records');
+  await captureScreen('missing-records-empty');
+  await app.pressControl('Back');
+  await chooseMenuAction(app, 'Update values');
+  await captureScreen('update-values-empty');
 });
 
 function buildExtremeDataset() {

@@ -96,7 +96,9 @@ export function CollectionDetailScreen({
           onDone={endSelection}
         />
       )}
-      {hasItems && !selectedItems && <FloatingButton label="Add item" onPress={addItem} />}
+      {matchingItems.length > 0 && !selectedItems && (
+        <FloatingButton label="Add item" onPress={addItem} />
+      )}
     </Screen>
   );
 }

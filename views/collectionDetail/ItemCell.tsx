@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View, XStack } from 'tamagui';
 
 import { StatusBadge } from '../../components/Badge';
+import { ItemRow } from '../../components/ItemRow';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import { ItemThumbnail } from '../../components/Thumbnail';
@@ -96,17 +97,13 @@ function TileContent({ item, isSelected, valueText }: ContentProps): ReactElemen
 
 function RowContent({ item, isSelected, valueText }: ContentProps): ReactElement {
   return (
-    <XStack padding={10} paddingRight={16} gap={12} alignItems="center">
-      <ItemThumbnail item={item} style={{ width: 56, height: 56, borderRadius: 10 }} />
-      <View flex={1} gap={2}>
-        <Text weight="semibold" numberOfLines={2}>
-          {item.title}
-        </Text>
-        <ItemDetails item={item} valueText={valueText} />
-        <StatusBadge status={item.status} />
-      </View>
-      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
-    </XStack>
+    <ItemRow
+      item={item}
+      trailing={isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+    >
+      <ItemDetails item={item} valueText={valueText} />
+      <StatusBadge status={item.status} />
+    </ItemRow>
   );
 }
 

@@ -1,11 +1,11 @@
 // One item with a button for each record that it lacks.
 
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
+import { XStack } from 'tamagui';
 
 import { Chip } from '../../components/Chip';
+import { ItemRow } from '../../components/ItemRow';
 import { Text } from '../../components/Text';
-import { ItemThumbnail } from '../../components/Thumbnail';
 import type { ItemEditorTarget } from '../../constants/routes';
 import type { IncompleteItem, MissingRecordKind } from '../../core/records/missingRecords';
 import { getItemValue } from '../../core/records/totals';
@@ -34,33 +34,27 @@ export function IncompleteItemRow({ item, missingKinds }: IncompleteItem): React
   }
 
   return (
-    <XStack padding={10} paddingBottom={6} gap={12}>
-      <ItemThumbnail item={item} style={{ width: 56, height: 56, borderRadius: 10 }} />
-      <View flex={1}>
-        <Text weight="semibold" numberOfLines={2}>
-          {item.title}
+    <ItemRow item={item}>
+      {value && missingKinds.includes('recentValue') && (
+        <Text variant="caption" isSecondary>
+          Value dated {formatDate(value.date)}
         </Text>
-        {value && missingKinds.includes('recentValue') && (
-          <Text variant="caption" isSecondary>
-            Value dated {formatDate(value.date)}
-          </Text>
-        )}
-        <XStack flexWrap="wrap" columnGap={6}>
-          {missingKinds.map((kind) => {
-            const label = MISSING_RECORD_LABELS[kind].action;
-            return (
-              <Chip
-                key={kind}
-                label={label}
-                accessibleName={`${item.title}, add ${label.toLowerCase()}`}
-                icon="add"
-                background="fill"
-                onPress={() => openEditor(kind)}
-              />
-            );
-          })}
-        </XStack>
-      </View>
-    </XStack>
+      )}
+      <XStack flexWrap="wrap" columnGap={6} marginBottom={-4}>
+        {missingKinds.map((kind) => {
+          const label = MISSING_RECORD_LABELS[kind].action;
+          return (
+            <Chip
+              key={kind}
+              label={label}
+              accessibleName={`${item.title}, add ${label.toLowerCase()}`}
+              icon="add"
+              background="fill"
+              onPress={() => openEditor(kind)}
+            />
+          );
+        })}
+      </XStack>
+    </ItemRow>
   );
 }

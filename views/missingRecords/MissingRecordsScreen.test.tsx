@@ -42,10 +42,11 @@ test('adding the last missing value completes the collection', async () => {
   expect(screen.getByText('Nothing is missing')).toBeOnTheScreen();
 });
 
-test('opens the Item Editor for a missing serial number', async () => {
+test('a missing serial number opens its item with that field focused', async () => {
   await openMissingRecords();
 
   await pressControl('Brooch, add serial');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Brooch');
+  expect(screen.getByLabelText('Serial number')).toHaveProp('autoFocus', true);
 });

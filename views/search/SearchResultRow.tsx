@@ -1,11 +1,10 @@
 // One search result: the item, its collection, and the matching fields with the match marked.
 
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { StatusBadge } from '../../components/Badge';
+import { ItemRow } from '../../components/ItemRow';
 import { Text } from '../../components/Text';
-import { ItemThumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { STATUS_LABELS } from '../../constants/labels';
 import { getItemValue } from '../../core/records/totals';
@@ -40,26 +39,20 @@ export function SearchResultRow({ item, query }: { item: Item; query: string }):
       aria-label={accessibleName}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     >
-      <XStack padding={10} paddingRight={16} gap={12}>
-        <ItemThumbnail item={item} style={{ width: 56, height: 56, borderRadius: 10 }} />
-        <View flex={1} gap={2} justifyContent="center">
-          <Text weight="semibold" numberOfLines={3}>
-            <Segments segments={excerpts.title} />
-          </Text>
-          <Text variant="caption" isSecondary numberOfLines={2}>
-            {detailsText}
-          </Text>
-          {excerpts.fields.map(({ label, segments }, index) => (
-            <Text key={index} variant="caption" numberOfLines={3}>
-              <Text variant="caption" weight="medium" isSecondary>
-                {label}:{' '}
-              </Text>
-              <Segments segments={segments} variant="caption" />
+      <ItemRow item={item} title={<Segments segments={excerpts.title} />} maxTitleLineCount={3}>
+        <Text variant="caption" isSecondary numberOfLines={2}>
+          {detailsText}
+        </Text>
+        {excerpts.fields.map(({ label, segments }, index) => (
+          <Text key={index} variant="caption" numberOfLines={3}>
+            <Text variant="caption" weight="medium" isSecondary>
+              {label}:{' '}
             </Text>
-          ))}
-          <StatusBadge status={item.status} />
-        </View>
-      </XStack>
+            <Segments segments={segments} variant="caption" />
+          </Text>
+        ))}
+        <StatusBadge status={item.status} />
+      </ItemRow>
     </Touchable>
   );
 }

@@ -169,18 +169,18 @@ function ColumnRow({ column, field, onPress }: ColumnRowProps): ReactElement {
       onPress={onPress}
     >
       <View minHeight={54} paddingHorizontal={16} paddingVertical={10} gap={2}>
-        <XStack gap={12} alignItems="center">
-          <Text variant="label" flex={1} numberOfLines={2}>
+        <XStack flexWrap="wrap" columnGap={12} rowGap={2} alignItems="center">
+          <Text variant="label" flexGrow={1} flexShrink={1} numberOfLines={2}>
             {column.header}
           </Text>
           <XStack
+            flexShrink={1}
             paddingHorizontal={10}
             paddingVertical={4}
             gap={4}
             alignItems="center"
             borderRadius="$full"
             backgroundColor={field ? '$accentSubtle' : '$fill'}
-            style={{ maxWidth: '60%' }}
           >
             <Text variant="caption" weight="semibold" color={`$${color}`} flexShrink={1}>
               {fieldLabel}

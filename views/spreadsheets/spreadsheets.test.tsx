@@ -151,6 +151,32 @@ describe('import', () => {
   });
 });
 
+describe('import from an empty collection', () => {
+  async function importIntoEmptyCollection() {
+    const collections = [buildCollection(), buildCollection({ id: 'coins', name: 'Coins' })];
+    const services = await renderApp({ billing: 'plus', dataset: { collections } });
+    await pressControl(/^Coins/);
+    const bytes = new TextEncoder().encode('Title,Category\nAureus,Coin');
+    services.documentPicker.nextSelection = [{ name: 'list.csv', bytes }];
+    await pressControls('Import a spreadsheet', 'Choose file', 'Continue', 'Import');
+    return services;
+  }
+
+  test('stores the items in that collection', async () => {
+    const services = await importIntoEmptyCollection();
+
+    expect(readStoredRecords(services).items.getAll()).toMatchObject([{ collectionId: 'coins' }]);
+  });
+
+  test('returns to that collection, which lists the items', async () => {
+    await importIntoEmptyCollection();
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: /^Aureus, Coin/ })).toBeOnTheScreen();
+  });
+});
+
 describe('export', () => {
   test('shares a collection on the free plan', async () => {
     const { sharing } = await openSpreadsheets({ dataset: ONE_ITEM_DATASET });

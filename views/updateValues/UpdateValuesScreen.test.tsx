@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as totals from '../../core/records/totals';
 import { buildCollection, buildItem, buildValueEntry } from '../../dev/data/builders';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/fakeSystem';
@@ -121,6 +122,17 @@ test('saves after an invalid amount is corrected', async () => {
   await pressControl('Save');
 
   expect(readNewValues(services)).toMatchObject([{ amountCents: 500 }]);
+});
+
+test('a keystroke re-renders only its own row', async () => {
+  await openUpdateValues();
+  // Every render of a row reads its item's value.
+  const valueSpy = jest.spyOn(totals, 'getItemValue');
+
+  await typeText('Brooch, new value', '5');
+
+  expect(new Set(valueSpy.mock.calls.map(([, itemId]) => itemId))).toEqual(new Set([brooch.id]));
+  valueSpy.mockRestore();
 });
 
 test('asks for an amount when every row is blank', async () => {

@@ -17,9 +17,7 @@ import { CloseButton, Header } from '../../components/Header';
 import { ListCell } from '../../components/ListCell';
 import { Screen, ScreenScrollView, useContentStyle } from '../../components/Screen';
 import { DECLARED_VALUE_NOTICE } from '../../constants/labels';
-import type { MoneyInput } from '../../core/records/inputSchemas';
 import { sortItems } from '../../core/records/itemOrder';
-import { getPreferredCurrency } from '../../core/records/totals';
 import type { Item } from '../../core/records/types';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useRecords } from '../../hooks/useRecords';
@@ -58,17 +56,11 @@ export function UpdateValuesScreen({ route }: ScreenProps<'UpdateValues'>): Reac
 }
 
 function RevaluationEditor({ items }: { items: readonly Item[] }): ReactElement {
-  const records = useRecords();
   const { paddingHorizontal, paddingBottom } = useContentStyle();
-  const { editor, amountByItemId, setAmount, getAmountError } = useRevaluationForm();
+  const form = useRevaluationForm();
+  const { editor, getAmount, setAmount, getAmountError } = form;
   const listRef = useRef<FlashListRef<Item>>(null);
   const [currencyItemId, setCurrencyItemId] = useState<string>();
-
-  function getInput(itemId: string): MoneyInput {
-    return (
-      amountByItemId[itemId] ?? { amountText: '', currency: getPreferredCurrency(records, itemId) }
-    );
-  }
 
   function submitForm(): void {
     Keyboard.dismiss();
@@ -85,9 +77,7 @@ function RevaluationEditor({ items }: { items: readonly Item[] }): ReactElement 
           // Without a key, a recycled row would keep the focus and send typing to another item.
           key={item.id}
           item={item}
-          input={getInput(item.id)}
-          errorMessage={getAmountError(item.id)}
-          onChange={(input) => setAmount(item.id, input)}
+          form={form}
           onChooseCurrency={() => setCurrencyItemId(item.id)}
         />
       </ListCell>
@@ -111,9 +101,9 @@ function RevaluationEditor({ items }: { items: readonly Item[] }): ReactElement 
       <CurrencySheet
         isOpen={currencyItemId !== undefined}
         onClose={() => setCurrencyItemId(undefined)}
-        selectedValue={currencyItemId === undefined ? null : getInput(currencyItemId).currency}
+        selectedValue={currencyItemId === undefined ? null : getAmount(currencyItemId).currency}
         onSelect={(currency) => {
-          if (currencyItemId) setAmount(currencyItemId, { ...getInput(currencyItemId), currency });
+          if (currencyItemId) setAmount(currencyItemId, { ...getAmount(currencyItemId), currency });
         }}
       />
     </EditorScreen>

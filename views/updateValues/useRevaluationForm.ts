@@ -2,7 +2,7 @@
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { ValueSource } from '../../constants/enums';
@@ -13,10 +13,11 @@ import {
   type MoneyInput,
 } from '../../core/records/inputSchemas';
 import { valueFieldsSchema } from '../../core/records/schemas';
+import { getPreferredCurrency } from '../../core/records/totals';
 import { useFormatter } from '../../hooks/useAppCore';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { type Editor, useEditor } from '../../hooks/useEditor';
-import { useCommit } from '../../hooks/useRecords';
+import { useCommit, useRecords } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 
@@ -29,13 +30,15 @@ interface RevaluationInput {
 
 export interface RevaluationForm {
   editor: Editor<RevaluationInput, Revaluation>;
-  amountByItemId: Record<string, MoneyInput>;
+  /** Returns the row's current input, without subscribing to it. */
+  getAmount: (itemId: string) => MoneyInput;
   setAmount: (itemId: string, input: MoneyInput) => void;
   getAmountError: (itemId: string) => string | undefined;
 }
 
 export function useRevaluationForm(): RevaluationForm {
   const navigation = useAppNavigation();
+  const records = useRecords();
   const commitOperation = useCommit();
   const showToast = useToast();
   const { decimalSeparator, dayMonthOrder, formatDate, formatCount } = useFormatter();
@@ -55,7 +58,6 @@ export function useRevaluationForm(): RevaluationForm {
     ),
     defaultValues: { date: formatDate(today), source: 'owner_estimate', amountByItemId: {} },
   });
-  const amountByItemId = useWatch({ control: form.control, name: 'amountByItemId' });
 
   const editor = useEditor(form, async (revaluation) => {
     await commitOperation((context) => revalueItems(context, revaluation));
@@ -66,13 +68,17 @@ export function useRevaluationForm(): RevaluationForm {
 
   return {
     editor,
-    amountByItemId,
+    getAmount: (itemId) =>
+      form.getValues('amountByItemId')[itemId] ?? {
+        amountText: '',
+        currency: getPreferredCurrency(records, itemId),
+      },
     setAmount(itemId, input) {
       const amounts = { ...form.getValues('amountByItemId'), [itemId]: input };
       form.setValue('amountByItemId', amounts, { shouldDirty: true });
     },
     getAmountError(itemId) {
-      const input = amountByItemId[itemId];
+      const input = form.getValues('amountByItemId')[itemId];
       return input && moneySchema.safeParse(input).error?.issues[0]?.message;
     },
   };
