@@ -41,17 +41,21 @@ defineTour('Item Editor, new item', async (app, captureScreen) => {
 
   await app.page.reload();
   await app.getText('Your unsaved changes are back').waitFor();
+  await captureScreen('item-editor-restored');
   const brokenFile = { name: 'IMG_0412.HEIC', mimeType: 'image/heic', buffer: Buffer.from('x') };
   const photo = await buildJpeg(app.page, { name: 'dial.jpg', colors: ['tan', 'sienna'] });
   await addFromLibrary(app, [photo, brokenFile]);
   await app.getText(/^Couldn’t read/).waitFor();
-  await captureScreen('item-editor-restored-unreadable');
+  await captureScreen('item-editor-unreadable');
 
   await app.page.evaluate(() => {
-    window.vitrineFakes.images.writeJpeg = () => new Promise(() => {});
+    // Intake reads each encoded file back, so this holds it at the first photo.
+    window.vitrineFakes.files.readBytes = () => new Promise(() => {});
   });
   await addFromLibrary(app, [photo, photo]);
   await app.pressControl('Save');
+  await app.getText('Adding photo 1 of 2…').waitFor();
+  await app.getControl('Saving…').waitFor();
   await captureScreen('item-editor-saving');
 });
 

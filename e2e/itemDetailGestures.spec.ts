@@ -35,6 +35,21 @@ async function dragFingers(page: Page, target: Locator, offsets: Point[]) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Sends both taps in one task, so a busy machine cannot exceed the gesture's 250 ms timeout. */
+async function dispatchDoubleTap(target: Locator) {
+  await target.tap({ trial: true });
+  await target.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const position = { clientX: x + width / 2, clientY: y + height / 2 };
+    const hitElement = document.elementFromPoint(position.clientX, position.clientY);
+    const eventInit = { ...position, bubbles: true, pointerId: 1, pointerType: 'mouse' };
+    for (const type of ['pointerdown', 'pointerup', 'pointerdown', 'pointerup']) {
+      const buttons = type === 'pointerdown' ? 1 : 0;
+      hitElement?.dispatchEvent(new PointerEvent(type, { ...eventInit, buttons }));
+    }
+  });
+}
+
 test.describe('value chart', () => {
   test.beforeEach(({ app }) => app.pressControl('Values', 'tab'));
 
@@ -68,7 +83,11 @@ test('a triple click selects the serial number', async ({ app, page }) => {
 });
 
 test.describe('photo viewer', () => {
-  test.beforeEach(({ app }) => app.pressControl('Photo 1 of 3'));
+  test.beforeEach(async ({ app, page }) => {
+    await app.pressControl('Photo 1 of 3');
+    // The frame has no size until the viewer has been measured.
+    await expect(page.getByTestId('photo-frame').first()).toBeInViewport({ ratio: 1 });
+  });
 
   async function expectZoom(page: Page) {
     const frame = page.getByTestId('photo-frame').first();
@@ -90,7 +109,7 @@ test.describe('photo viewer', () => {
   });
 
   test('a double tap zooms in', async ({ app, page }) => {
-    await app.getControl('Photo 1 of 3', 'img').dblclick();
+    await dispatchDoubleTap(app.getControl('Photo 1 of 3', 'img'));
 
     await expectZoom(page);
   });
