@@ -39,7 +39,7 @@ defineTour('Item Editor, new item', async (app, captureScreen) => {
   await app.pressControl('Save');
   await captureScreen('item-editor-errors');
 
-  await app.page.reload();
+  await app.openPreview({ billing: 'plus' });
   await app.getText('Your unsaved changes are back').waitFor();
   await captureScreen('item-editor-restored');
   const brokenFile = { name: 'IMG_0412.HEIC', mimeType: 'image/heic', buffer: Buffer.from('x') };

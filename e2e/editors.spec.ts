@@ -43,7 +43,7 @@ test('restores a draft with its photo after a reload', async ({ app, page }) => 
   await addFromLibrary(app, [await buildJpeg(page, { name: 'a.jpg', colors: ['red', 'blue'] })]);
   await app.getControl('Photo 1 of 1, Cover').click({ trial: true });
 
-  await page.reload();
+  await app.openPreview({ billing: 'plus' });
 
   await expect(app.getControl('Title', 'textbox')).toHaveValue('Diver');
   await expect(app.getControl('Photo 1 of 1, Cover')).toBeVisible();

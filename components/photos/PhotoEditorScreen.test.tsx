@@ -65,6 +65,36 @@ test.each([
   expect(screen.getByRole('heading', { name: 'Field chronograph' })).toBeOnTheScreen();
 });
 
+describe('a question that a waiting save asks behind the lock', () => {
+  async function finishIntakeWhileLocked() {
+    const services = await openItemWithLock();
+    await pressControl('Edit');
+    await typeText('Acquisition date', '');
+    const resumeProcessing = suspendImageProcessing(services);
+    await addImages(services, ['a.jpg']);
+    await pressControl('Save');
+    await lockApp(services);
+    resumeProcessing();
+    await advanceTime();
+    return services;
+  }
+
+  test('does not show above the Lock Gate', async () => {
+    await finishIntakeWhileLocked();
+
+    expect(screen.queryByText('Remove the acquisition date?')).toBeNull();
+  });
+
+  test('is answered after unlocking', async () => {
+    const services = await finishIntakeWhileLocked();
+    await unlockApp(services);
+
+    await pressControl('Remove');
+
+    expect(readStoredRecords(services).items.getAll()).toMatchObject([{ acquiredOn: null }]);
+  });
+});
+
 describe('after the lock dismissed its question', () => {
   test('the removal of an acquisition date can be repeated', async () => {
     const services = await openItemWithLock();
