@@ -4,7 +4,7 @@ import { compareOrdinally } from '../../utils/text';
 import type { Records } from '../storage/records';
 import { getTitleRanks } from './titleRanks';
 import { compareCurrencies, getItemValue } from './totals';
-import type { Item, ValueEntry } from './types';
+import type { Item } from './types';
 
 export const ITEM_SORTS = ['title', 'value', 'acquisitionDate'] as const;
 export type ItemSort = (typeof ITEM_SORTS)[number];
@@ -19,9 +19,11 @@ export function sortItems(records: Records, items: readonly Item[], sort: ItemSo
 
 /** Puts each item in the bucket of its title's rank, which takes no comparison. */
 function sortByTitle(records: Records, items: readonly Item[]): Item[] {
-  const rankByTitle = getTitleRanks(records, items);
-  const buckets = new Array<Item[]>(rankByTitle.size);
-  for (const item of items) (buckets[rankByTitle.get(item.title) as number] ??= []).push(item);
+  const buckets: Item[][] = [];
+  getTitleRanks(records, items).forEach((rank, index) => {
+    while (buckets.length <= rank) buckets.push([]);
+    buckets[rank]?.push(items[index] as Item);
+  });
   return buckets.flat();
 }
 
@@ -30,21 +32,24 @@ function compareAcquisitionDates(item: Item, otherItem: Item): number {
   return compareOrdinally(otherItem.acquiredOn ?? '', item.acquiredOn ?? '');
 }
 
-function sortByValue(records: Records, items: readonly Item[]): Item[] {
-  const { defaultCurrency } = records.settings;
-  return items
-    .map((item) => ({ item, value: getItemValue(records, item.id) }))
-    .sort((a, b) => compareValues(a.value, b.value, defaultCurrency))
-    .map(({ item }) => item);
-}
-
 /** Groups by currency, with the highest amount first in each group and no value last. */
-function compareValues(
-  value: ValueEntry | undefined,
-  otherValue: ValueEntry | undefined,
-  defaultCurrency: string,
-): number {
-  if (!value || !otherValue) return Number(!value) - Number(!otherValue);
-  if (value.currency === otherValue.currency) return otherValue.amountCents - value.amountCents;
-  return compareCurrencies(value.currency, otherValue.currency, defaultCurrency);
+function sortByValue(records: Records, items: readonly Item[]): Item[] {
+  const rowsByCurrency = new Map<string, { item: Item; amountCents: number }[]>();
+  const unvaluedItems: Item[] = [];
+  for (const item of items) {
+    const value = getItemValue(records, item.id);
+    if (!value) {
+      unvaluedItems.push(item);
+      continue;
+    }
+    const rows = rowsByCurrency.get(value.currency) ?? [];
+    rows.push({ item, amountCents: value.amountCents });
+    rowsByCurrency.set(value.currency, rows);
+  }
+
+  return [...rowsByCurrency]
+    .sort(([a], [b]) => compareCurrencies(a, b, records.settings.defaultCurrency))
+    .flatMap(([, rows]) => rows.sort((a, b) => b.amountCents - a.amountCents))
+    .map(({ item }) => item)
+    .concat(unvaluedItems);
 }

@@ -5,49 +5,77 @@ import { compareNaturally, compareOrdinally } from '../../utils/text';
 import type { Records } from '../storage/records';
 import type { Item } from './types';
 
-/** Iterates in rank order. */
-type RankByTitle = ReadonlyMap<string, number>;
+interface RankedTitle {
+  title: string;
+  rank: number;
+}
 
-const ranksByItemTable = new WeakMap<Records['items'], RankByTitle>();
+interface RankCache {
+  /** In rank order. A title that no item has any more stays, so ranks can have gaps. */
+  entries: readonly RankedTitle[];
+  entryByTitle: Map<string, RankedTitle>;
+}
 
-/** Returns ranks from 0 for every title of `items`, and for the titles of earlier calls. */
-export function getTitleRanks(records: Records, items: readonly Item[]): RankByTitle {
-  const cachedRanks = ranksByItemTable.get(records.items) ?? new Map<string, number>();
-  const newTitles = new Set<string>();
-  for (const { title } of items) if (!cachedRanks.has(title)) newTitles.add(title);
-  if (newTitles.size === 0) return cachedRanks;
+const cacheByItemTable = new WeakMap<Records['items'], RankCache>();
 
-  const titles = mergeTitles([...cachedRanks.keys()], [...newTitles].sort(compareTitles));
-  const ranks = new Map<string, number>();
-  titles.forEach((title, rank) => ranks.set(title, rank));
-  ranksByItemTable.set(records.items, ranks);
-  return ranks;
+/** Returns the rank of each item's title, from 0. Equal titles share a rank. */
+export function getTitleRanks(records: Records, items: readonly Item[]): number[] {
+  const cache = getCache(records);
+  const newEntries: RankedTitle[] = [];
+  const itemEntries = items.map(({ title }) => {
+    let entry = cache.entryByTitle.get(title);
+    if (!entry) {
+      entry = { title, rank: 0 };
+      cache.entryByTitle.set(title, entry);
+      newEntries.push(entry);
+    }
+    return entry;
+  });
+
+  if (newEntries.length > 0) {
+    cache.entries = mergeEntries(cache.entries, newEntries.sort(compareEntries));
+    cache.entries.forEach((entry, rank) => (entry.rank = rank));
+  }
+  return itemEntries.map(({ rank }) => rank);
+}
+
+function getCache({ items }: Records): RankCache {
+  const cache = cacheByItemTable.get(items) ?? { entries: [], entryByTitle: new Map() };
+  cacheByItemTable.set(items, cache);
+  return cache;
 }
 
 /** The tie-break keeps the order of "Ring" and "ring" independent of which was ranked first. */
-function compareTitles(title: string, otherTitle: string): number {
-  return compareNaturally(title, otherTitle) || compareOrdinally(title, otherTitle);
+function compareEntries(a: RankedTitle, b: RankedTitle): number {
+  return compareNaturally(a.title, b.title) || compareOrdinally(a.title, b.title);
 }
 
-/** Both arguments are sorted. Compares each of `newTitles` with only a few of `titles`. */
-function mergeTitles(titles: readonly string[], newTitles: readonly string[]): string[] {
-  const mergedTitles: string[] = [];
+/** Both arguments are sorted. Compares each of `newEntries` with only a few of `entries`. */
+function mergeEntries(
+  entries: readonly RankedTitle[],
+  newEntries: readonly RankedTitle[],
+): RankedTitle[] {
+  const mergedEntries: RankedTitle[] = [];
   let index = 0;
-  for (const newTitle of newTitles) {
-    const insertionIndex = findInsertionIndex(titles, newTitle, index);
-    for (; index < insertionIndex; index += 1) mergedTitles.push(titles[index] as string);
-    mergedTitles.push(newTitle);
+  for (const newEntry of newEntries) {
+    const insertionIndex = findInsertionIndex(entries, newEntry, index);
+    for (; index < insertionIndex; index += 1) mergedEntries.push(entries[index] as RankedTitle);
+    mergedEntries.push(newEntry);
   }
-  return mergedTitles.concat(titles.slice(index));
+  return mergedEntries.concat(entries.slice(index));
 }
 
 /** A binary search from `startIndex`. */
-function findInsertionIndex(titles: readonly string[], title: string, startIndex: number): number {
+function findInsertionIndex(
+  entries: readonly RankedTitle[],
+  entry: RankedTitle,
+  startIndex: number,
+): number {
   let low = startIndex;
-  let high = titles.length;
+  let high = entries.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (compareTitles(titles[middle] as string, title) < 0) low = middle + 1;
+    if (compareEntries(entries[middle] as RankedTitle, entry) < 0) low = middle + 1;
     else high = middle;
   }
   return low;
