@@ -68,7 +68,8 @@ test('Update values scrolls back to an invalid row that is no longer mounted', a
     .fill('1.2345');
   await page.keyboard.press('Tab');
   await expect(errorText).toBeVisible();
-  await page.mouse.move(195, 500);
+  // Hovering waits until the screen has finished sliding in under the pointer.
+  await errorText.hover();
   await page.mouse.wheel(0, 50_000);
   await expect(errorText).toHaveCount(0);
 
