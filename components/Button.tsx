@@ -70,6 +70,8 @@ export function Button({
           color={`$${foreground}`}
           textAlign="center"
           flexShrink={1}
+          // A compact button shares its row, often with a title.
+          maxFontSizeMultiplier={isCompact ? 1.3 : undefined}
         >
           {label}
         </Text>

@@ -35,7 +35,12 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={accessibleName}
       onPress={onPress}
-      style={{ minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' }}
+      style={{
+        minHeight: MIN_TOUCH_TARGET,
+        minWidth: MIN_TOUCH_TARGET,
+        maxWidth: '100%',
+        justifyContent: 'center',
+      }}
     >
       <XStack
         minHeight={34}
@@ -46,7 +51,12 @@ export function Chip({
         backgroundColor={isSelected ? '$accentSoft' : `$${background}`}
       >
         {icon && <Icon name={icon} size={15} />}
-        <Text fontSize={14} weight={isSelected ? 'semibold' : 'medium'} flexShrink={1}>
+        <Text
+          fontSize={14}
+          weight={isSelected ? 'semibold' : 'medium'}
+          flexShrink={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} />}

@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
                 textAlign="center"
                 weight={isSelected ? 'semibold' : 'medium'}
                 isSecondary={!isSelected}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.25}
               >
                 {label}
               </Text>

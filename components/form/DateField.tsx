@@ -2,7 +2,7 @@
 
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '../../hooks/useAppCore';
 import { useColors } from '../../hooks/useColors';
@@ -14,6 +14,8 @@ import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import type { FieldProps } from './FieldFrame';
 import { InputField } from './InputField';
+
+const MAX_CHIP_FONT_SCALE = 1.3;
 
 interface DateFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   /** Lets the picker offer future dates, as a due date needs. */
@@ -32,12 +34,17 @@ export function DateField<Values extends FieldValues, Output>({
   const formatter = useFormatter();
   const colors = useColors();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   const parsed = parseDate(value, formatter.dayMonthOrder);
+
+  // With large text, the chip would hide the end of a date.
+  const hasRoomForChip = value === '' || fontScale <= MAX_CHIP_FONT_SCALE;
+  const offersToday = hasRoomForChip && value !== formatter.formatDate(today);
 
   function setDate(date: CalendarDate): void {
     onChange(formatter.formatDate(date));
@@ -68,9 +75,7 @@ export function DateField<Values extends FieldValues, Output>({
         errorMessage={error?.message}
         trailing={
           <>
-            {value !== formatter.formatDate(today) && (
-              <Chip label="Today" background="fill" onPress={() => setDate(today)} />
-            )}
+            {offersToday && <Chip label="Today" background="fill" onPress={() => setDate(today)} />}
             <IconButton
               icon={isPickerOpen ? 'chevron-up' : 'calendar-outline'}
               label={isPickerOpen ? 'Close calendar' : 'Open calendar'}

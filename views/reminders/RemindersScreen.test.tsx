@@ -113,6 +113,15 @@ describe('editor', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a number of months from 1 to 120');
   });
 
+  test('sets the due date to today in one tap', async () => {
+    await openReminders({});
+    await pressControl('New reminder');
+
+    await pressControl('Today');
+
+    expect(screen.getByLabelText('Due date')).toHaveDisplayValue('Jan 11, 2027');
+  });
+
   test('refuses a due date without a day', async () => {
     await openReminders({});
     await startReminder('March 2027');
