@@ -40,7 +40,7 @@ export function IncompleteItemRow({ item, missingKinds }: IncompleteItem): React
           Value dated {formatDate(value.date)}
         </Text>
       )}
-      <XStack flexWrap="wrap" columnGap={6} marginBottom={-4}>
+      <XStack flexWrap="wrap" columnGap={4} marginBottom={-4}>
         {missingKinds.map((kind) => {
           const label = MISSING_RECORD_LABELS[kind].action;
           return (
