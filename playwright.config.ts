@@ -22,6 +22,11 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '**/*.{spec,screens}.ts' },
     { name: 'screenshots', testMatch: '**/*.screens.ts' },
+    {
+      name: 'screenshots-small',
+      testMatch: '**/*.screens.ts',
+      use: { viewport: { width: 320, height: 568 } },
+    },
   ],
   use: {
     baseURL: `http://localhost:${PORT}`,

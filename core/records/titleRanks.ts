@@ -11,7 +11,7 @@ interface RankedTitle {
 }
 
 interface RankCache {
-  /** In rank order. A title that no item has any more stays, so ranks can have gaps. */
+  /** In rank order. A title that no item still has stays, so ranks can have gaps. */
   entries: readonly RankedTitle[];
   entryByTitle: Map<string, RankedTitle>;
 }

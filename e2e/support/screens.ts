@@ -1,4 +1,4 @@
-// Defines a tour of screens. The `screenshots` project captures it, and the `tests` project scans it.
+// Defines a tour of screens. The `screenshots` projects capture it, and the `tests` project scans it.
 
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
@@ -11,11 +11,6 @@ const OUTPUT_DIRECTORY = 'screenshots-output';
 const TRANSITION_MS = 600;
 const REPAINT_MS = 300;
 const COLOR_SCHEMES = ['dark', 'light'] as const;
-// The last size is the default one, so the tour continues in it.
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
 
 /** Marks the current state as a screen named `screenName`, such as "item-editor-errors". */
 type CaptureScreen = (screenName: string) => Promise<void>;
@@ -28,24 +23,20 @@ export function defineTour(
     test.slow();
     await visitScreens(app, async (screenName) => {
       await page.waitForTimeout(TRANSITION_MS);
-      if (project.name === 'screenshots') await saveScreenshots(page, screenName);
+      if (project.name.startsWith('screenshots')) await saveScreenshots(page, screenName);
       else await assertAccessible(page, screenName);
     });
   });
 }
 
 async function saveScreenshots(page: Page, screenName: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(TRANSITION_MS);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(REPAINT_MS);
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${colorScheme}-${viewport.width}/${screenName}.png`,
-        style: '.__expo_fast_refresh { display: none }',
-      });
-    }
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(REPAINT_MS);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${colorScheme}-${page.viewportSize()?.width}/${screenName}.png`,
+      style: '.__expo_fast_refresh { display: none }',
+    });
   }
 }
 

@@ -66,7 +66,7 @@ export function ReminderFields({ control }: ReminderFieldsProps): ReactElement {
           control={control}
           name="dueDate"
           label="Due date"
-          placeholder="Type or pick a day"
+          placeholder="Required"
           allowsFuture
         />
         <SelectField control={control} name="repeat" label="Repeat" options={REPEAT_OPTIONS} />

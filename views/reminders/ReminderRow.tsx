@@ -60,7 +60,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
               <Text variant="label" weight="semibold" isSecondary={isDone} numberOfLines={2}>
                 {reminder.title}
               </Text>
-              <Text variant="caption" isSecondary numberOfLines={1}>
+              <Text variant="caption" isSecondary numberOfLines={2}>
                 {subject}
               </Text>
               <Text variant="caption" color={isOverdue ? '$red' : '$textSecondary'}>

@@ -11,7 +11,7 @@ function createLines(lineCount: number, prefix = 'Line'): Block {
   return createText(lines.join('\n'), 'body', AREA.column);
 }
 
-function paginate(blocks: Block[]) {
+function getPages(blocks: Block[]) {
   return [...paginateBlocks(blocks, AREA)];
 }
 
@@ -33,26 +33,26 @@ const blocksArbitrary = fc
   );
 
 test('moves a short block whole to the next page', () => {
-  const pages = paginate([createLines(50), createLines(10)]);
+  const pages = getPages([createLines(50), createLines(10)]);
 
   expect(pages.map((page) => page.length)).toEqual([50, 10]);
 });
 
 test('labels the continuation of a long block', () => {
-  const pages = paginate([{ ...createLines(80), continuationLabel: 'Description' }]);
+  const pages = getPages([{ ...createLines(80), continuationLabel: 'Description' }]);
 
   expect(getTexts(pages[1])[0]).toBe('Continued: Description');
 });
 
 test('starts no page for a trailing gap', () => {
-  expect(paginate([createLines(50), createGap(200)])).toHaveLength(1);
+  expect(getPages([createLines(50), createGap(200)])).toHaveLength(1);
 });
 
 test('prints every line once and in order', () => {
   fc.assert(
     fc.property(blocksArbitrary, (blocks) => {
       const expectedTexts = blocks.flatMap(({ shapes }) => getTexts(shapes));
-      expect(paginate(blocks).flatMap(getTexts)).toEqual(expectedTexts);
+      expect(getPages(blocks).flatMap(getTexts)).toEqual(expectedTexts);
     }),
   );
 });
@@ -60,7 +60,7 @@ test('prints every line once and in order', () => {
 test('keeps every shape inside the content area', () => {
   fc.assert(
     fc.property(blocksArbitrary, (blocks) => {
-      const outsideShapes = paginate(blocks)
+      const outsideShapes = getPages(blocks)
         .flat()
         .filter(({ topPt, heightPt }) => topPt < AREA.topPt || topPt + heightPt > AREA.bottomPt);
       expect(outsideShapes).toEqual([]);
@@ -71,7 +71,7 @@ test('keeps every shape inside the content area', () => {
 test('produces no blank page', () => {
   fc.assert(
     fc.property(blocksArbitrary, (blocks) => {
-      expect(paginate(blocks)).not.toContainEqual([]);
+      expect(getPages(blocks)).not.toContainEqual([]);
     }),
   );
 });
