@@ -17,14 +17,11 @@ export function sortItems(records: Records, items: readonly Item[], sort: ItemSo
   return itemsByTitle.sort(compareAcquisitionDates);
 }
 
-/** Puts each item in the bucket of its title's rank, which takes no comparison. */
+/** Each key encodes a rank and an index, so the sort is numeric and calls no comparator. */
 function sortByTitle(records: Records, items: readonly Item[]): Item[] {
-  const buckets: Item[][] = [];
-  getTitleRanks(records, items).forEach((rank, index) => {
-    while (buckets.length <= rank) buckets.push([]);
-    buckets[rank]?.push(items[index] as Item);
-  });
-  return buckets.flat();
+  const keys = getTitleRanks(records, items).map((rank, index) => rank * items.length + index);
+  const sortedKeys = new Float64Array(keys).sort();
+  return items.map((_, position) => items[(sortedKeys[position] ?? 0) % items.length] as Item);
 }
 
 /** Orders the newest first, and items without a date last. */
