@@ -96,6 +96,7 @@ defineTour('Loss report', async (app, captureScreen) => {
   await captureScreen('loss-no-items');
 
   await app.pressControl(/^Choose items/);
+  await captureScreen('loss-picker-unselected');
   await app.pressControl(/^Blue diver/, 'checkbox');
   await app.pressControl(/^Field chronograph/, 'checkbox');
   await app.pressControl(/^Emerald pendant/, 'checkbox');
