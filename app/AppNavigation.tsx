@@ -20,12 +20,12 @@ export function AppNavigation(): ReactElement {
   });
 
   // Also runs while the lock is off, since the user may turn it on and then not navigate.
-  function rememberRoutes(state: NavigationState | undefined): void {
+  function persistRoutes(state: NavigationState | undefined): void {
     preferences.setValue(LAST_ROUTES_PREFERENCE, getRestorableRoutes(state?.routes ?? []));
   }
 
   return (
-    <NavigationContainer theme={theme} initialState={initialState} onStateChange={rememberRoutes}>
+    <NavigationContainer theme={theme} initialState={initialState} onStateChange={persistRoutes}>
       <SheetHost>
         <RootNavigator />
       </SheetHost>

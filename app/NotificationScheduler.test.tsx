@@ -7,7 +7,7 @@ import {
   openSettingsRow,
 } from '../dev/testing/backupScreens';
 import { createTestServices } from '../dev/testing/createTestCore';
-import { stayInBackground } from '../dev/testing/lifecycle';
+import { simulateBackgroundInterval } from '../dev/testing/lifecycle';
 import { launchApp, pressControl, typeText } from '../dev/testing/renderApp';
 
 const collection = buildCollection();
@@ -58,7 +58,7 @@ test('schedules lost notifications again on return to the foreground', async () 
   const services = await launchWithReminders();
   services.notifications.scheduledById.clear();
 
-  await stayInBackground(services, 1000);
+  await simulateBackgroundInterval(services, 1000);
 
   expect(getScheduledTitles(services)).toHaveLength(3);
 });

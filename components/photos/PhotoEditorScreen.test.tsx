@@ -4,7 +4,7 @@ import { buildEvent } from '../../dev/data/builders';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { buildItemDataset, suspendImageProcessing } from '../../dev/testing/editorFixtures';
 import { addImages, readStoredImages } from '../../dev/testing/editors';
-import { stayInBackground } from '../../dev/testing/lifecycle';
+import { simulateBackgroundInterval } from '../../dev/testing/lifecycle';
 import {
   advanceTime,
   openTab,
@@ -33,7 +33,7 @@ async function openItemWithLock() {
 
 async function lockApp(services: FakeServices) {
   services.authentication.result = 'failure';
-  await stayInBackground(services, 120_000);
+  await simulateBackgroundInterval(services, 120_000);
 }
 
 async function unlockApp(services: FakeServices) {

@@ -18,7 +18,7 @@ async function setUpEnabledLock() {
   return { services, lock, getState: lock.state.getValue };
 }
 
-async function leaveAndReturn({ system, clock }, durationMs, lifecycleState = 'background') {
+async function simulateInactivity({ system, clock }, durationMs, lifecycleState = 'background') {
   system.setLifecycleState(lifecycleState);
   clock.advanceBy(durationMs);
   system.setLifecycleState('active');
@@ -32,7 +32,7 @@ test.each([
 ])('%s', async (_title, durationMs, expectedStatus) => {
   const { services, getState } = await setUpEnabledLock();
 
-  await leaveAndReturn(services, durationMs);
+  await simulateInactivity(services, durationMs);
 
   expect(getState().status).toBe(expectedStatus);
 });
@@ -40,7 +40,7 @@ test.each([
 test('does not count time spent inactive', async () => {
   const { services, getState } = await setUpEnabledLock();
 
-  await leaveAndReturn(services, 120_000, 'inactive');
+  await simulateInactivity(services, 120_000, 'inactive');
 
   expect(getState().status).toBe('unlocked');
 });
@@ -49,7 +49,7 @@ test('never locks while it is off', async () => {
   const services = createFakeServices();
   await launchLock(services);
 
-  await leaveAndReturn(services, 120_000);
+  await simulateInactivity(services, 120_000);
 
   expect(services.authentication.promptCount).toBe(0);
 });
@@ -59,16 +59,16 @@ test('covers the content in every state between leaving and a failed prompt', as
   const coverStates = new Set();
   lock.state.subscribe(() => coverStates.add(isContentCovered(getState())));
 
-  await leaveAndReturn(services, 61_000);
+  await simulateInactivity(services, 61_000);
 
   expect([...coverStates]).toEqual([true]);
 });
 
 test('does not prompt again when a failed prompt returns the app to the foreground', async () => {
   const { services } = await setUpEnabledLock();
-  await leaveAndReturn(services, 61_000);
+  await simulateInactivity(services, 61_000);
 
-  await leaveAndReturn(services, 2000);
+  await simulateInactivity(services, 2000);
 
   expect(services.authentication.promptCount).toBe(1);
 });
@@ -138,7 +138,7 @@ test('stays off after it was turned off and the app relaunched', async () => {
 
 test('resolves waitUntilUncovered only after unlocking', async () => {
   const { services, lock, getState } = await setUpEnabledLock();
-  await leaveAndReturn(services, 61_000);
+  await simulateInactivity(services, 61_000);
   const statusAtResolution = lock.waitUntilUncovered().then(() => getState().status);
   await yieldToEventLoop();
 

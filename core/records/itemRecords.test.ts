@@ -9,14 +9,14 @@ import {
 import { createTables, type Dataset } from '../storage/records';
 import { getItemRecords } from './itemRecords';
 
-function gatherRecords(dataset: Partial<Dataset>) {
+function getDefaultItemRecords(dataset: Partial<Dataset>) {
   const tables = createTables({ items: [buildItem({ id: DEFAULT_ITEM_ID })], ...dataset });
   const settings = { defaultCurrency: 'USD', onboarded: true };
   return getItemRecords({ ...tables, settings }, DEFAULT_ITEM_ID);
 }
 
 test('returns undefined for a deleted item', () => {
-  expect(gatherRecords({ items: [] })).toBeUndefined();
+  expect(getDefaultItemRecords({ items: [] })).toBeUndefined();
 });
 
 test('puts the cover before the other photos, which keep their order', () => {
@@ -26,7 +26,7 @@ test('puts the cover before the other photos, which keep their order', () => {
 
   const photos = [second, cover, first].filter((photo) => photo !== undefined);
 
-  expect(gatherRecords({ photos })?.photos).toEqual([cover, first, second]);
+  expect(getDefaultItemRecords({ photos })?.photos).toEqual([cover, first, second]);
 });
 
 test('gives each event its own documents and linked value', () => {
@@ -37,7 +37,7 @@ test('gives each event its own documents and linked value', () => {
 
   const dataset = { events: [otherEvent, event], photos: [document], values: [linkedValue] };
 
-  expect(gatherRecords(dataset)?.timeline).toEqual([
+  expect(getDefaultItemRecords(dataset)?.timeline).toEqual([
     { event, documents: [document], linkedValue },
     { event: otherEvent, documents: [], linkedValue: undefined },
   ]);
@@ -46,7 +46,7 @@ test('gives each event its own documents and linked value', () => {
 test('lists the current value first among entries with equal dates and timestamps', () => {
   const values = [buildValueEntry(), buildValueEntry()];
 
-  const itemRecords = gatherRecords({ values });
+  const itemRecords = getDefaultItemRecords({ values });
 
   expect(itemRecords?.values[0]).toBe(values[1]);
   expect(itemRecords?.currentValue).toBe(values[1]);
@@ -55,7 +55,7 @@ test('lists the current value first among entries with equal dates and timestamp
 test('omits completed reminders', () => {
   const reminders = [buildReminder({ itemId: DEFAULT_ITEM_ID, status: 'done' })];
 
-  expect(gatherRecords({ reminders })?.reminders).toEqual([]);
+  expect(getDefaultItemRecords({ reminders })?.reminders).toEqual([]);
 });
 
 test('orders a snoozed reminder by its snooze date', () => {
@@ -67,5 +67,8 @@ test('orders a snoozed reminder by its snooze date', () => {
     snoozedUntil: '2027-01-18',
   });
 
-  expect(gatherRecords({ reminders: [snoozed, pending] })?.reminders).toEqual([pending, snoozed]);
+  expect(getDefaultItemRecords({ reminders: [snoozed, pending] })?.reminders).toEqual([
+    pending,
+    snoozed,
+  ]);
 });

@@ -50,7 +50,7 @@ export function saveItem(context: OperationContext, input: ItemInput): ChangeSet
   });
   return mergeChangeSets([
     { upserts: { items: [item] } },
-    mirrorAcquiredEvent(context, item, storedItem),
+    synchronizeAcquiredEvent(context, item, storedItem),
     !storedItem && input.declaresPriceAsValue ? declarePurchasePrice(context, item) : {},
     ...photoChanges,
   ]);
@@ -77,7 +77,7 @@ export function hasAcquiredEventDetails(records: Records, itemId: string): boole
 }
 
 /** Creates, updates or deletes the event that mirrors the item's acquisition date and source. */
-function mirrorAcquiredEvent(
+function synchronizeAcquiredEvent(
   context: OperationContext,
   item: Item,
   storedItem: Item | undefined,
@@ -89,12 +89,12 @@ function mirrorAcquiredEvent(
     return storedEvent ? deleteEventRecords(context, storedEvent, { keepsValue: true }) : {};
   }
 
-  const mirroredFields = { date: item.acquiredOn, counterparty: item.acquiredFrom };
+  const acquisitionFields = { date: item.acquiredOn, counterparty: item.acquiredFrom };
   if (!storedEvent) {
     const event: ProvenanceEvent = {
       id: item.acquiredEventId,
       itemId: item.id,
-      ...parseFields(eventFieldsSchema, { type: 'acquired', ...mirroredFields }),
+      ...parseFields(eventFieldsSchema, { type: 'acquired', ...acquisitionFields }),
       ...getTimestamps(now),
     };
     return { upserts: { events: [event] } };
@@ -103,7 +103,7 @@ function mirrorAcquiredEvent(
     storedEvent.date === item.acquiredOn && storedEvent.counterparty === item.acquiredFrom;
   return isUnchanged
     ? {}
-    : { upserts: { events: [updateRecord(storedEvent, mirroredFields, now)] } };
+    : { upserts: { events: [updateRecord(storedEvent, acquisitionFields, now)] } };
 }
 
 function declarePurchasePrice(context: OperationContext, item: Item): ChangeSet {

@@ -14,7 +14,7 @@ export async function enterForeground(services: FakeServices) {
   await advanceTime();
 }
 
-export async function stayInBackground(services: FakeServices, durationMs: number) {
+export async function simulateBackgroundInterval(services: FakeServices, durationMs: number) {
   await enterBackground(services);
   services.clock.advanceBy(durationMs);
   await enterForeground(services);

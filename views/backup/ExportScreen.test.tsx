@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLinkedDataset } from '../../dev/data/buildLinkedDataset';
 import { openSettingsRow } from '../../dev/testing/backupScreens';
-import { relaunchApp, stayInBackground } from '../../dev/testing/lifecycle';
+import { relaunchApp, simulateBackgroundInterval } from '../../dev/testing/lifecycle';
 import { advanceTime, openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { listFilePaths } from '../../dev/testing/storageState';
 
@@ -88,7 +88,7 @@ test('succeeds on Retry after space was freed', async () => {
 
 test('opens the export from the notice about changes older than 30 days', async () => {
   const services = await renderApp({ dataset });
-  await stayInBackground(services, 30 * DAY_MS);
+  await simulateBackgroundInterval(services, 30 * DAY_MS);
 
   await pressControl(/Export a backup/);
 
@@ -97,7 +97,7 @@ test('opens the export from the notice about changes older than 30 days', async 
 
 test('keeps a dismissed notice hidden after a relaunch', async () => {
   const services = await renderApp({ dataset });
-  await stayInBackground(services, 30 * DAY_MS);
+  await simulateBackgroundInterval(services, 30 * DAY_MS);
 
   await pressControl('Dismiss');
   await relaunchApp(services);

@@ -28,7 +28,7 @@ import {
 const DRAFT_KEY = 'preference.itemDraft';
 
 /** Leaves a draft with one staged photo behind, with the app not running. */
-async function abandonDraft(services: FakeServices) {
+async function createInterruptedDraft(services: FakeServices) {
   await typeText('Title', 'Diver');
   await addImages(services, ['a.jpg']);
   screen.unmount();
@@ -62,7 +62,7 @@ test('writes the draft at once in the background', async () => {
 
 test('saves a resumed draft with its staged photo', async () => {
   const services = await openNewItemEditor();
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
 
   await launchApp(services);
   await pressControl('Save');
@@ -72,7 +72,7 @@ test('saves a resumed draft with its staged photo', async () => {
 
 test('returns to the item after saving a resumed edit', async () => {
   const services = await openItemEditor();
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
 
   await launchApp(services);
   await pressControl('Save');
@@ -87,7 +87,7 @@ test('opens each screen once when the lock restores the last screen too', async 
   await openTab('Collections');
   await pressControl(/^Watches/);
   await pressControl('Add item');
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
   await launchApp(services);
   await pressControl('Save');
 
@@ -99,7 +99,7 @@ test('opens each screen once when the lock restores the last screen too', async 
 
 test('asks before discarding a resumed draft', async () => {
   const services = await openNewItemEditor();
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
   await launchApp(services);
 
   await pressControl('Cancel');
@@ -148,7 +148,7 @@ test('adds the result of an interrupted pick to the list that asked for it', asy
 describe('after a kill between the move of a photo and the commit', () => {
   test('saving stores the photo', async () => {
     const services = await openNewItemEditor();
-    await abandonDraft(services);
+    await createInterruptedDraft(services);
     await moveStagedFiles(services);
 
     await launchApp(services);
@@ -159,7 +159,7 @@ describe('after a kill between the move of a photo and the commit', () => {
 
   test('discarding deletes the moved file', async () => {
     const services = await openNewItemEditor();
-    await abandonDraft(services);
+    await createInterruptedDraft(services);
     await moveStagedFiles(services);
 
     await launchApp(services);
@@ -194,7 +194,7 @@ test.each([
   ],
 ])('drops a draft whose %s is gone, with its photo', async (_noun, openEditor, deletes) => {
   const services = await openEditor();
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
   await createAppCore(services).commitOperation(() => ({ deletes }));
 
   await launchApp(services);
@@ -205,7 +205,7 @@ test.each([
 
 test('leaves out a staged photo whose file is missing', async () => {
   const services = await openNewItemEditor();
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
   services.files.deleteDirectory(STAGING_DIRECTORY);
 
   await launchApp(services);
@@ -216,7 +216,7 @@ test('leaves out a staged photo whose file is missing', async () => {
 
 test('ignores a malformed draft and deletes the staged files', async () => {
   const services = await openNewItemEditor();
-  await abandonDraft(services);
+  await createInterruptedDraft(services);
   services.keyValueStores.main.setString(DRAFT_KEY, '{"itemId":7}');
 
   await launchApp(services);

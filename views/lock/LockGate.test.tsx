@@ -6,7 +6,7 @@ import {
   enterBackground,
   enterForeground,
   relaunchApp,
-  stayInBackground,
+  simulateBackgroundInterval,
 } from '../../dev/testing/lifecycle';
 import {
   openTab,
@@ -110,7 +110,7 @@ describe('after the timeout', () => {
   test('Retry returns to the draft that was open', async () => {
     const services = await renderWithLock();
     await startReminderDraft();
-    await stayInBackground(services, 61_000);
+    await simulateBackgroundInterval(services, 61_000);
 
     await retryWithSuccess(services);
 
@@ -121,7 +121,7 @@ describe('after the timeout', () => {
     const services = await renderWithLock();
     await pressControl(/Default currency/);
 
-    await stayInBackground(services, 61_000);
+    await simulateBackgroundInterval(services, 61_000);
 
     expect(screen.queryByLabelText('Search currencies')).toBeNull();
   });
@@ -131,7 +131,7 @@ describe('after the timeout', () => {
     const platformProperty = jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
-    await stayInBackground(services, 61_000);
+    await simulateBackgroundInterval(services, 61_000);
     platformProperty.restore();
 
     const [, handleBackPress] = addEventListener.mock.lastCall;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { stayInBackground } from '../../dev/testing/lifecycle';
+import { simulateBackgroundInterval } from '../../dev/testing/lifecycle';
 import { openTab, renderApp, toggleSwitch } from '../../dev/testing/renderApp';
 
 test('acceptance 8: Lock on return', async () => {
@@ -9,7 +9,7 @@ test('acceptance 8: Lock on return', async () => {
   await toggleSwitch('App lock');
   services.authentication.result = 'failure';
 
-  await stayInBackground(services, 120_000);
+  await simulateBackgroundInterval(services, 120_000);
 
   expect(screen.getByRole('heading', { name: 'Locked' })).toBeOnTheScreen();
   expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Retry' })]);

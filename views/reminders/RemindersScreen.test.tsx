@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCollection, buildItem, buildReminder } from '../../dev/data/builders';
 import { createTestServices } from '../../dev/testing/createTestCore';
-import { stayInBackground } from '../../dev/testing/lifecycle';
+import { simulateBackgroundInterval } from '../../dev/testing/lifecycle';
 import {
   advanceTime,
   chooseOption,
@@ -190,7 +190,7 @@ describe('permission', () => {
     const services = await openReminders({}, 'denied');
 
     services.notifications.permission = 'granted';
-    await stayInBackground(services, 5000);
+    await simulateBackgroundInterval(services, 5000);
 
     expect(screen.queryByText(/Notifications off/)).toBeNull();
   });
